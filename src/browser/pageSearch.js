@@ -1,0 +1,67 @@
+const URL_PREFIX = /^https?:\/\/(www\.)?/;
+const NON_ASCII = /[\u0080-\uffff]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+function foldText(text) {
+  const lowerCaseText = text.toLowerCase().replace(URL_PREFIX, '');
+  return NON_ASCII.test(lowerCaseText)
+    ? lowerCaseText.normalize('NFD').replace(COMBINING_MARKS, '')
+    : lowerCaseText;
+}
+
+/**
+ * Adds the text that `searchPages` matches: the URL without its scheme and
+ * `www.`, then the title, without case or accents.
+ *
+ * @template {{url: string, title: string}} Page
+ * @param {Page} page
+ * @returns {Page & {searchText: string}}
+ */
+export function addSearchText(page) {
+  return {...page, searchText: `${foldText(page.url)} ${foldText(page.title)}`};
+}
+
+/**
+ * @template {{searchText: string}} Page
+ * @param {Page[]} pages
+ * @param {string} query
+ * @returns {Page[]} The pages that contain every word of `query`, in their order.
+ */
+export function searchPages(pages, query) {
+  const words = new Set(foldText(query.trim()).split(/\s+/).filter(Boolean));
+  let matches = pages;
+  for (const word of words) {
+    matches = matches.filter(page => page.searchText.includes(word));
+  }
+  return matches;
+}
+
+/**
+ * Ranks pages for the address bar: those whose address starts with `query`
+ * first, and bookmarks before history.
+ *
+ * @param {{bookmarks: object[], historyEntries: object[]}} sources Results of `addSearchText`.
+ * @param {string} query
+ * @param {number} maxCount
+ * @returns {{url: string, title: string, isBookmark: boolean}[]}
+ */
+export function suggestPages({bookmarks, historyEntries}, query, maxCount) {
+  const prefix = foldText(query.trim());
+  const bookmarkMatches = searchPages(bookmarks, query);
+  const matches = bookmarkMatches.concat(searchPages(historyEntries, query));
+  // A page occurs at most twice: as a bookmark and as a history entry.
+  const candidates = [
+    matches.filter(page => page.searchText.startsWith(prefix)),
+    matches,
+  ].flatMap(pages => pages.slice(0, maxCount * 2));
+
+  const suggestionByUrl = new Map();
+  for (const page of candidates) {
+    const {url, title} = page;
+    if (!suggestionByUrl.has(url)) {
+      const isBookmark = bookmarkMatches.includes(page);
+      suggestionByUrl.set(url, {url, title, isBookmark});
+    }
+  }
+  return [...suggestionByUrl.values()].slice(0, maxCount);
+}
