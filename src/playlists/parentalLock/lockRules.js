@@ -46,7 +46,7 @@ export function selectEnforcedLocks(state, playlistId) {
 }
 
 /** @param {PlaylistLocks} locks */
-export function isGroupLocked(locks, group) {
+function isGroupLocked(locks, group) {
   return (
     locks.categories.length > 0 &&
     getCategoryNames(group).some(name => locks.categories.includes(name))
@@ -62,6 +62,17 @@ export function isChannelLocked(locks, {id, group}) {
     locks.isLocked ||
     locks.channelIds.includes(id) ||
     isGroupLocked(locks, group)
+  );
+}
+
+/**
+ * @param {PlaylistLocks} locks
+ * @param {import('../playlistTypes.js').ChannelIndex} index
+ * @returns {Set<string>} The `group` values that name a locked category.
+ */
+export function findLockedGroups(locks, index) {
+  return new Set(
+    locks.categories.flatMap(name => index.groupsByCategory.get(name) ?? []),
   );
 }
 

@@ -1,0 +1,94 @@
+import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
+import {concatBytes, splitBytes, joinHeadChunks} from '../utils/byteChunks.js';
+import {createTimeSlicer} from '../utils/timing.js';
+import {detectEncoding} from './decodeText.js';
+import {FormatError} from './FormatError.js';
+import {M3uReader} from './m3uReader.js';
+
+export {MAX_CHANNEL_COUNT} from './m3uReader.js';
+export const MAX_PLAYLIST_BYTES = 20 * 1024 * 1024;
+
+const BOM_BYTES = 3;
+const BLOCK_BYTES = 64 * 1024;
+const DETECTION_RANGE_BYTES = 2 * 1024 * 1024;
+
+/**
+ * @typedef {object} M3uPlaylist
+ * @property {import('./m3uReader.js').M3uChannel[]} channels
+ * @property {string | null} epgUrl The first guide that the header names.
+ * @property {number} skippedCount
+ * @property {import('./m3uReader.js').SkippedEntry[]} skippedEntries The first 200.
+ */
+
+/** @throws {FormatError} `tooLarge` when `byteCount` is over the limit. */
+export function assertPlaylistSize(byteCount) {
+  if (byteCount > MAX_PLAYLIST_BYTES) {
+    throw new FormatError(
+      'tooLarge',
+      `Playlist of ${byteCount} bytes exceeds ${MAX_PLAYLIST_BYTES} bytes`,
+    );
+  }
+}
+
+/** Searches range by range, because one pass over 20 MB blocks the thread. */
+async function findEncoding(bytes, yieldIfDue) {
+  for (const range of splitBytes(bytes, DETECTION_RANGE_BYTES)) {
+    const encoding = detectEncoding(range);
+    await yieldIfDue();
+    if (encoding !== 'ASCII') {
+      return encoding;
+    }
+  }
+  return 'utf-8';
+}
+
+/**
+ * Parses a channel playlist, yielding to the event loop as it goes.
+ *
+ * @param {Uint8Array} bytes
+ * @param {{baseUrl?: string | null}} [options] Without `baseUrl`, entries with a relative URL are skipped.
+ * @returns {Promise<M3uPlaylist>}
+ * @throws {FormatError} `markup`, `missingHeader`, `hlsStream`, `tooLarge`, `tooManyChannels` or `lineTooLong`.
+ */
+export async function parseM3u(bytes, {baseUrl} = {}) {
+  assertPlaylistSize(bytes.length);
+  const yieldIfDue = createTimeSlicer();
+  const decoder = new TextDecoder(await findEncoding(bytes, yieldIfDue));
+  const reader = new M3uReader(baseUrl);
+  for (const block of splitBytes(bytes, BLOCK_BYTES)) {
+    reader.pushText(decoder.decode(block, {stream: true}));
+    await yieldIfDue();
+  }
+  reader.pushText(decoder.decode());
+  return reader.finish();
+}
+
+/**
+ * Parses a playlist that is being downloaded, and stops reading `chunks` at the
+ * first one that shows a reason to refuse it. The encoding is known only at the
+ * end, so the first pass checks the structure, which is ASCII, and the second
+ * builds the result.
+ *
+ * @param {AsyncIterable<Uint8Array>} chunks
+ * @param {{baseUrl?: string | null}} [options]
+ * @returns {Promise<M3uPlaylist>}
+ * @throws {FormatError} As `parseM3u`.
+ */
+export async function parseM3uStream(chunks, {baseUrl} = {}) {
+  const yieldIfDue = createTimeSlicer();
+  const checkingReader = new M3uReader(baseUrl);
+  const receivedChunks = [];
+  let byteCount = 0;
+  let decoder = null;
+  for await (const chunk of joinHeadChunks(chunks, BOM_BYTES)) {
+    byteCount += chunk.length;
+    assertPlaylistSize(byteCount);
+    receivedChunks.push(chunk);
+    decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? 'utf-8');
+    for (const block of splitBytes(chunk, BLOCK_BYTES)) {
+      checkingReader.pushText(decoder.decode(block, {stream: true}));
+      await yieldIfDue();
+    }
+  }
+  return parseM3u(concatBytes(receivedChunks), {baseUrl});
+}
