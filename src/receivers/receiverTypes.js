@@ -10,7 +10,8 @@
  *   Replaces any open connection and resolves with what the TV is doing now.
  * @property {() => void} disconnect Closes the connection, or cancels a pending one; the TV plays on.
  * @property {(url: string, contentType: string, headers: Record<string, string>, subtitleUrl: string | null, options?: LoadOptions) => Promise<void>} load
- *   Resolves when the TV plays or holds the media. No TV can send `headers`: a stream that needs them goes through the relay.
+ *   Resolves when the TV plays or holds the media; a shown photo is 'paused'. Emits 'loading' at once, and 'error' before a rejection other than `cancelled`.
+ *   No TV can send `headers`: a stream that needs them goes through the relay.
  * @property {() => Promise<void>} play
  * @property {() => Promise<void>} pause
  * @property {(positionSec: number) => Promise<void>} seek
@@ -21,7 +22,7 @@
  * @property {(style: SubtitleStyle) => Promise<void>} setSubtitleStyle
  * @property {(items: UpcomingItem[]) => Promise<void>} setUpcomingItems
  *   Makes the TV's own queue after the current item equal `items`. A `load` empties that queue.
- * @property {() => Promise<void>} stop Ends playback and returns the TV to its home screen.
+ * @property {() => Promise<void>} stop Ends playback, returns the TV to its home screen and closes the connection.
  * @property {(listener: (status: ReceiverStatus) => void) => () => void} onStatus Emits complete statuses.
  * @property {(listener: (reason: 'connectionLost' | 'takenOver') => void) => () => void} onDisconnect
  *   Not emitted for `disconnect` or `stop`. The caller decides whether to reconnect.
@@ -68,6 +69,8 @@
  *
  * @typedef {{url: string, contentType: string, options: LoadOptions}} UpcomingItem `options.customData.itemId` identifies it.
  *
+ * @typedef {UpcomingItem & {subtitleUrl: string | null}} LoadItem
+ *
  * @typedef {{sizePct: number, color: string, bgColor: string, bgOpacity: number}} SubtitleStyle Colours are `#RRGGBB`.
  */
 
@@ -101,6 +104,23 @@
  * @property {boolean} hls
  * @property {boolean} requiresCors For HLS, and for any video with a subtitle track.
  * @property {'vtt' | 'srt'} subtitleFormat
+ */
+
+/**
+ * What `createCastReceiver` needs from each protocol.
+ *
+ * @typedef {object} ReceiverProtocol
+ * @property {CastReceiver['discover']} discover
+ * @property {CastReceiver['findByAddress']} findByAddress
+ * @property {(receiver: ReceiverInfo, listeners: SessionListeners) => ReceiverSession} createSession
+ *
+ * @typedef {{onStatus: (status: ReceiverStatus) => void, onDisconnect: (reason: 'connectionLost' | 'takenOver') => void}} SessionListeners
+ *
+ * @typedef {object} ReceiverSession One connection. It also has `CastReceiver`'s commands from `play` to `stop`.
+ * @property {(options: ConnectOptions) => Promise<void>} open
+ * @property {() => ReceiverStatus} getStatus
+ * @property {(item: LoadItem) => Promise<void>} load
+ * @property {() => void} close Idempotent. Pending calls reject with `cancelled`.
  */
 
 export {};
