@@ -2,12 +2,13 @@
  * @typedef {import('../castItem.js').CastItem} CastItem
  *
  * @typedef {object} StreamProbe
- * @property {(stream: {uri: string, headers: Record<string, string>, isPrivate: boolean}) => Promise<ProbeResult>} probeStream
- *   Never rejects. Results are cached in memory and concurrent calls share one request.
+ * @property {(stream: {uri: string, headers: Record<string, string>, isPrivate: boolean}, options?: {isRefresh?: boolean}) => Promise<ProbeResult>} probeStream
+ *   Never rejects. Results are cached in memory and concurrent calls share one request; `isRefresh` skips the cache.
  * @property {() => void} clearPrivateResults
  *
- * @typedef {object} ProbeResult Other fields belong to `selectDelivery`.
- * @property {'linkExpired' | 'streamUnreachable' | null} errorCode
+ * @typedef {object} ProbeResult
+ * @property {'linkExpired' | 'streamUnreachable' | 'unsupportedScheme' | 'unsupportedFormat' | null} errorCode
+ *   When set, `format` and `contentType` may be guessed from the URL.
  * @property {'mp4' | 'webm' | 'hls' | 'mpegTs' | 'dash' | 'audio' | 'notMedia' | 'unknown'} format
  * @property {string | null} contentType The type to declare to the TV.
  * @property {string} finalUrl After redirects.
@@ -20,6 +21,12 @@
  * @property {string[]} childUrls The variant and rendition playlists that a master playlist names.
  * @property {Quality[]} qualities Highest first.
  * @property {AudioRendition[]} audioRenditions
+ * @property {'open' | 'noCors' | 'gated' | 'unknown'} access What a TV meets; 'gated' needs the page's headers or cookies.
+ * @property {boolean} isTimedOut
+ * @property {boolean} isRefererRefused The origin answers only without the stream's Referer.
+ * @property {boolean} isByteSeekable
+ * @property {'ts' | 'fmp4' | null} hlsSegmentFormat
+ * @property {'ts' | 'aac' | 'fmp4' | null} hlsAudioSegmentFormat
  *
  * @typedef {{id: string, height: number | null, bandwidth: number}} Quality
  * @typedef {{id: string, name: string, language: string | null, isDefault: boolean}} AudioRendition
@@ -32,7 +39,9 @@
  * @property {(item: CastItem, capabilities: object) => Promise<PreparedLoad | null>} prepareDirectLoad
  *   For the TV's own queue: null unless the TV can play `item` without the phone. Never rejects.
  * @property {(item: CastItem, url: string, maxBytes: number) => Promise<Uint8Array>} fetchSubtitleBytes
- *   Downloads a page's subtitle track with the item's headers and profile.
+ *   Downloads a page's subtitle track with the item's headers and profile. Rejects past `maxBytes`.
+ * @property {(listener: () => void) => () => void} subscribeToAddressChange
+ *   The phone's address changed, so a load that it serves must be prepared again.
  * @property {() => Promise<void>} endSession Expires every URL and stops the media server.
  *
  * @typedef {object} DeliveryOptions
@@ -54,6 +63,8 @@
  * @property {number} positionOffsetSec Add to the TV's position; non-zero for a joined stream.
  * @property {Quality[]} qualities
  * @property {AudioRendition[]} audioRenditions
+ * @property {() => DeliveryErrorCode | 'phoneUnreachable' | null} getFailureCode
+ *   After the TV failed: what the media server saw, such as an expired link or no request at all.
  * @property {() => void} release Expires this load's URLs.
  *
  * @typedef {'linkExpired' | 'streamUnreachable' | 'protected' | 'unsupportedScheme' | 'unsupportedFormat'

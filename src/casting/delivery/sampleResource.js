@@ -1,0 +1,33 @@
+import {getBodyRange} from '../../server/routes/remoteResource.js';
+import {guessFormat} from './guessFormat.js';
+import {SNIFF_BYTES, sniffFormat} from './sniffFormat.js';
+
+// Holds most playlists whole, and bounds an endless stream that is named like one.
+const PLAYLIST_SAMPLE_BYTES = 256 * 1024;
+
+/**
+ * Downloads the start of a resource and identifies it.
+ *
+ * @param {import('../../server/origin/createOriginClient.js').OriginClient} origin
+ * @param {string} url
+ * @returns {Promise<import('../../server/origin/createOriginClient.js').OriginDownload
+ *   & ReturnType<typeof sniffFormat> & {sizeBytes: number | null, isWhole: boolean}>}
+ */
+export async function sampleResource(origin, url) {
+  const response =
+    guessFormat(url, null).format === 'hls'
+      ? await origin.download(url, PLAYLIST_SAMPLE_BYTES)
+      : await origin.download(url, SNIFF_BYTES, {
+          range: `bytes=0-${SNIFF_BYTES - 1}`,
+          'accept-encoding': 'identity',
+        });
+  const sizeBytes = getBodyRange(response)?.size ?? null;
+  const isPartial =
+    response.status === 206 && sizeBytes !== response.bytes.length;
+  return {
+    ...response,
+    ...sniffFormat(response.bytes),
+    sizeBytes,
+    isWhole: !response.isTruncated && !isPartial,
+  };
+}

@@ -1,0 +1,99 @@
+import {DeliveryError} from '../DeliveryError.js';
+import {followLivePlaylist} from './followLivePlaylist.js';
+import {getMediaHeaders} from './mediaHeaders.js';
+import {openRemote, sendRemoteBody} from './remoteResource.js';
+
+const MAX_CONSECUTIVE_FAILURES = 3;
+
+/** @typedef {import('../../formats/hlsMedia.js').HlsSegment} HlsSegment */
+
+/**
+ * @param {HlsSegment} segment
+ * @returns {boolean} True when its bytes play without a key or an initialisation section.
+ */
+export const isSelfContained = segment => !segment.keyUrl && !segment.initUrl;
+
+async function openSegment(exchange, origin, segment) {
+  if (!isSelfContained(segment)) {
+    throw new DeliveryError('unsupportedHls', 'The segment is not clear TS');
+  }
+  const {offset, length} = segment.byteRange ?? {};
+  const range = length ? `bytes=${offset}-${offset + length - 1}` : undefined;
+  const open = () => openRemote(exchange, origin, segment.url, range);
+  const response = await open().catch(open);
+  if (response.status !== (range ? 206 : 200)) {
+    throw new DeliveryError(
+      'streamUnreachable',
+      `The segment's status is ${response.status}`,
+    );
+  }
+  return response;
+}
+
+/** A lost segment is skipped, since a TS decoder finds the next packet by itself. */
+async function sendSegments(exchange, origin, readNextSegment, sendHead) {
+  let lastError = null;
+  let failureCount = 0;
+  let isHeadSent = false;
+  let segment = await readNextSegment();
+  while (segment && !exchange.signal.aborted) {
+    try {
+      const response = await openSegment(exchange, origin, segment);
+      if (!isHeadSent) {
+        isHeadSent = true;
+        await sendHead();
+      }
+      await sendRemoteBody(exchange, origin, segment.url, response);
+      failureCount = 0;
+    } catch (error) {
+      lastError = error;
+      failureCount += 1;
+      const isOriginFailure = error instanceof DeliveryError;
+      if (!isOriginFailure || failureCount >= MAX_CONSECUTIVE_FAILURES) {
+        throw error;
+      }
+    }
+    segment = await readNextSegment();
+  }
+  if (!isHeadSent) {
+    throw lastError ?? new DeliveryError('streamUnreachable', 'No segments');
+  }
+}
+
+function createSegmentReader(segments) {
+  const iterator = segments.values();
+  return async () => iterator.next().value ?? null;
+}
+
+/**
+ * Serves HLS segments as one MPEG-TS response, for TVs that refuse HLS.
+ *
+ * @param {object} options
+ * @param {import('../origin/createOriginClient.js').OriginClient} options.origin
+ * @param {import('./mediaHeaders.js').MediaDescription} options.media
+ * @param {HlsSegment[]} options.segments What to send, unless `media.isLive`.
+ * @param {() => Promise<import('../../formats/hlsMedia.js').HlsMediaPlaylist>} options.loadPlaylist
+ * @returns {import('../createMediaServer.js').Route}
+ */
+export function createJoinedRoute({origin, media, segments, loadPlaylist}) {
+  async function serve(exchange) {
+    const sendHead = () =>
+      exchange.sendHead(200, {
+        ...getMediaHeaders(media),
+        'Accept-Ranges': 'none',
+      });
+    // The length is unknown, and bytes from the start would be misread as a later range.
+    if (!media.isLive && /^bytes=(?!0-)/.test(exchange.headers.range)) {
+      await exchange.sendEmpty(416);
+    } else if (exchange.isHead) {
+      await sendHead();
+    } else {
+      const readNextSegment = media.isLive
+        ? followLivePlaylist(loadPlaylist, exchange.signal)
+        : createSegmentReader(segments);
+      await sendSegments(exchange, origin, readNextSegment, sendHead);
+    }
+  }
+
+  return {fileName: 'media.ts', serve};
+}
