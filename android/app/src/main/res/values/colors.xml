@@ -1,0 +1,4 @@
+<resources>
+  <color name="accent">#D5335E</color>
+  <color name="window_background">#FFFFFF</color>
+</resources>
