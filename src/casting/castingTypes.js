@@ -41,7 +41,7 @@
  * @property {(queueItemId: string) => Promise<void>} castQueueItem
  * @property {() => void} cancelPendingItem
  * @property {(receiver: ReceiverInfo) => Promise<void>} connect Plays `pendingItem`, or moves the current item at its position.
- * @property {() => void} disconnect The TV plays on.
+ * @property {() => void} disconnect The TV plays on; media that the phone serves stops, with a notice.
  * @property {() => Promise<void>} stopCasting
  * @property {() => Promise<void>} retryItem Loads the current item again after an error or its end.
  * @property {() => void} play
@@ -87,7 +87,8 @@
  * @property {(fromIndex: number, toIndex: number) => void} moveItem Indexes into `items`.
  * @property {() => void} clear
  * @property {(isShuffled: boolean) => void} setShuffle
- * @property {(repeatMode: 'off' | 'one' | 'all') => void} setRepeatMode
+ * @property {(repeatMode: 'off' | 'one' | 'all') => void} setRepeatMode Applies while the current item came from the queue.
+ * @property {() => CastItem[]} listAllItems Played items too, which Previous and repeat can still reach.
  *
  * @typedef {object} QueueState
  * @property {(CastItem & {order: number, error: PlaybackError | null})[]} items

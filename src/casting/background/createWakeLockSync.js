@@ -1,0 +1,69 @@
+import {coalesceRuns} from '../coalesceRuns.js';
+import {
+  hasSession,
+  isActive,
+  isServedByPhone,
+} from '../session/sessionState.js';
+
+/**
+ * Keeps the phone awake only while the TV depends on it. A direct stream, and
+ * what follows it in the TV's own queue, lets the phone sleep.
+ */
+export function createWakeLockSync({
+  machine,
+  platform,
+  queue,
+  sleepTimer,
+  autoAdvance,
+}) {
+  const {wakeLocks, canRunInBackground} = platform;
+  const setLock = isHeld =>
+    canRunInBackground
+      ? wakeLocks.setBackgroundLock(isHeld)
+      : wakeLocks.setScreenLock(isHeld);
+  let isHeld = false;
+
+  function mustLoadNextItem(state) {
+    const hasNextItem =
+      queue.isRepeatingItem() ||
+      (autoAdvance.isEnabled() && queue.getNextItem() !== null);
+    const willEnd =
+      isActive(state) && state.phase !== 'paused' && !state.isLive;
+    return hasNextItem && willEnd && state.upcoming.length === 0;
+  }
+
+  function isLockNeeded() {
+    const state = machine.getState();
+    if (!hasSession(state) || !canRunInBackground) {
+      return isServedByPhone(state);
+    }
+    const {sleepAt, sleepEndOfItem} = sleepTimer.store.getState();
+    return (
+      isServedByPhone(state) ||
+      state.link === 'reconnecting' ||
+      state.loadRequestId !== null ||
+      sleepAt !== null ||
+      sleepEndOfItem ||
+      mustLoadNextItem(state)
+    );
+  }
+
+  function updateLock(shouldHold) {
+    if (shouldHold !== isHeld) {
+      isHeld = shouldHold;
+      setLock(isHeld);
+    }
+  }
+
+  const requestUpdate = coalesceRuns(async () => updateLock(isLockNeeded()));
+  const unsubscribers = [machine, queue.store, ...autoAdvance.stores].map(
+    source => source.subscribe(requestUpdate),
+  );
+
+  return {
+    dispose() {
+      unsubscribers.forEach(unsubscribe => unsubscribe());
+      updateLock(false);
+    },
+  };
+}

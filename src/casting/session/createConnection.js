@@ -1,0 +1,183 @@
+import {createCloseNotice, getConnectMessage} from '../errorMessages.js';
+import {explainIdleReceiver} from './outage.js';
+import {hasSession} from './sessionState.js';
+
+const RECONNECT_INTERVAL_MS = 1000;
+const RECONNECT_TIMEOUT_MS = 20_000;
+const STOP_TIMEOUT_MS = 2000;
+const MAX_SEND_ATTEMPTS = 3;
+
+/**
+ * Opens, restores and closes the link to a TV.
+ *
+ * @typedef {ReturnType<typeof createConnection>} Connection
+ */
+export function createConnection({
+  machine,
+  castReceiver,
+  delivery,
+  notices,
+  timers,
+  clock,
+}) {
+  let pendingStop = null;
+
+  /** Returns a check of whether the current connection attempt still stands. */
+  function captureConnection() {
+    const {connectionNumber} = machine.getState();
+    return () => machine.getState().connectionNumber === connectionNumber;
+  }
+
+  async function open(receiver, {isRejoin = false} = {}) {
+    machine.dispatch('connectStarted', {receiver, isRejoin});
+    const isCurrent = captureConnection();
+    try {
+      if (pendingStop) {
+        await pendingStop;
+      }
+      if (!isCurrent()) {
+        return;
+      }
+      const status = await castReceiver.connect(receiver.id, {
+        receiver,
+        isJoinOnly: isRejoin,
+        onApprovalRequired: () =>
+          isCurrent() && machine.dispatch('approvalRequested'),
+      });
+      if (isCurrent()) {
+        machine.dispatch('connected', {receiver, status});
+      }
+    } catch ({code}) {
+      if (isCurrent()) {
+        const message = getConnectMessage(code);
+        machine.dispatch('connectFailed', {
+          code,
+          connectError: isRejoin ? null : {receiverId: receiver.id, message},
+        });
+      }
+    }
+  }
+
+  /** `open` waits for this, so that a new connection cannot cut off the stop. */
+  async function stopReceiver() {
+    // The session is over whether or not the TV acknowledges.
+    const stop = castReceiver.stop().catch(() => {});
+    await Promise.race([stop, timers.wait(STOP_TIMEOUT_MS)]);
+    castReceiver.disconnect();
+    pendingStop = null;
+  }
+
+  /**
+   * @param {import('./sessionState.js').CloseReason} reason
+   * @param {{shouldStop?: boolean}} [options] `shouldStop` also ends playback on the TV.
+   */
+  async function close(reason, {shouldStop = false} = {}) {
+    const {link, receiver} = machine.getState();
+    machine.dispatch('sessionClosed', {reason, shouldStop});
+    if (shouldStop && link === 'open') {
+      pendingStop = stopReceiver();
+    } else if (!pendingStop) {
+      castReceiver.disconnect();
+    }
+    const notice = receiver && createCloseNotice(reason, receiver.friendlyName);
+    if (notice) {
+      notices.show(notice);
+    }
+    await Promise.allSettled([pendingStop, delivery.endSession()]);
+  }
+
+  /** Resolves to null when the TV answers but the session is not worth restoring. */
+  async function joinAgain(isCurrent) {
+    const {receiver} = machine.getState();
+    try {
+      return await castReceiver.connect(receiver.id, {
+        receiver,
+        isJoinOnly: true,
+      });
+    } catch (error) {
+      if (error.code !== 'notPlaying' || !isCurrent()) {
+        throw error;
+      }
+      return explainIdleReceiver(machine.getState()) === 'unknown'
+        ? null
+        : castReceiver.connect(receiver.id, {receiver});
+    }
+  }
+
+  /** Restarts the attempts when they are already running. */
+  async function reconnect() {
+    if (!hasSession(machine.getState())) {
+      return;
+    }
+    machine.dispatch('connectionLost', {lostAtMs: clock.getLastAwakeMs()});
+    const isCurrent = captureConnection();
+    const deadlineMs = Date.now() + RECONNECT_TIMEOUT_MS;
+    while (isCurrent() && Date.now() < deadlineMs) {
+      try {
+        const status = await joinAgain(isCurrent);
+        if (isCurrent() && status) {
+          machine.dispatch('reconnected', {status});
+        } else if (isCurrent()) {
+          await close('playbackGone');
+        }
+        return;
+      } catch {
+        await timers.wait(RECONNECT_INTERVAL_MS);
+      }
+    }
+    if (isCurrent()) {
+      await close('connectionLost');
+    }
+  }
+
+  /**
+   * Calls `send` once the link is open, and again when the link drops before
+   * the reply. Resolves without sending when `isObsolete` returns true.
+   *
+   * @param {() => Promise<void>} send
+   * @param {() => boolean} isObsolete
+   */
+  async function sendWhenOpen(send, isObsolete) {
+    for (let attemptCount = 1; ; attemptCount += 1) {
+      await machine.waitUntil(({link}) => link !== 'reconnecting');
+      if (machine.getState().link !== 'open' || isObsolete()) {
+        return;
+      }
+      const isSameConnection = captureConnection();
+      try {
+        await send();
+        return;
+      } catch (error) {
+        if (isSameConnection() && error.code === 'notConnected') {
+          reconnect();
+        }
+        if (isSameConnection() || attemptCount === MAX_SEND_ATTEMPTS) {
+          throw error;
+        }
+      }
+    }
+  }
+
+  const unsubscribeFromClock = clock.subscribeToSuspensions(reconnect);
+  const unsubscribeFromReceiver = castReceiver.onDisconnect(reason => {
+    if (machine.getState().link !== 'open') {
+      return;
+    }
+    if (reason === 'takenOver') {
+      close('takenOver');
+    } else {
+      reconnect();
+    }
+  });
+
+  return {
+    open,
+    close,
+    reconnect,
+    sendWhenOpen,
+    dispose() {
+      unsubscribeFromClock();
+      unsubscribeFromReceiver();
+    },
+  };
+}

@@ -1,0 +1,208 @@
+import {createId} from '../../utils/createId.js';
+import {createPlaybackError} from '../errorMessages.js';
+import {createSubtitleForLoad} from '../tracks/subtitleSource.js';
+import {createCustomData, createLoad} from './loadIdentity.js';
+import {hasSession, isActive} from './sessionState.js';
+
+// A load that played this long before failing gets another retry.
+const RETRY_RENEWAL_MS = 30_000;
+
+function getFailureCode(error, prepared) {
+  const wasNeverFetched =
+    prepared?.mode !== 'direct' &&
+    prepared?.loadOptions.isMediaBeingFetched?.() === false;
+  return wasNeverFetched &&
+    ['timeout', 'mediaNetworkError'].includes(error.code)
+    ? 'phoneUnreachable'
+    : error.code;
+}
+
+/**
+ * Prepares and sends loads. Each request has an id, and every step after an
+ * `await` first checks that the machine still waits for that id.
+ *
+ * @typedef {ReturnType<typeof createLoader>} Loader
+ */
+export function createLoader({
+  machine,
+  connection,
+  castReceiver,
+  delivery,
+  notices,
+  senderId,
+  subtitleStyle,
+}) {
+  // The TV may fetch from a replaced load until the next one has settled.
+  let publishedLoads = [];
+  let loadedAtMs = 0;
+
+  const isReplaced = attempt =>
+    machine.getState().loadRequestId !== attempt.requestId;
+
+  function releaseLoadsExcept(keptLoad) {
+    publishedLoads
+      .filter(prepared => prepared !== keptLoad)
+      .forEach(prepared => prepared.release());
+    publishedLoads = keptLoad ? [keptLoad] : [];
+  }
+
+  async function discardLateLoad(prepared) {
+    prepared.release();
+    if (machine.getState().link === 'closed') {
+      await delivery.endSession();
+    }
+  }
+
+  function sendLoad(attempt, load) {
+    const {item, phase, speed} = machine.getState();
+    const {url, contentType, subtitleUrl, loadOptions} = attempt.prepared;
+    attempt.isPaused ||= phase === 'paused';
+    return castReceiver.load(url, contentType, {}, subtitleUrl, {
+      ...loadOptions,
+      isPaused: attempt.isPaused,
+      rate: speed,
+      subtitleStyle: subtitleStyle.store.getState(),
+      customData: createCustomData({item, load}, senderId),
+    });
+  }
+
+  async function attemptLoad(attempt) {
+    const {item, selection, capabilities, isLive, positionSec} =
+      machine.getState();
+    attempt.prepared = null;
+    const prepared = await delivery.prepareLoad(item, {
+      capabilities,
+      isRelayForced: attempt.isRelayForced,
+      startSec: isLive ? undefined : positionSec,
+      subtitle: createSubtitleForLoad(selection, capabilities.subtitleFormat),
+      qualityId: selection.qualityId,
+      audioRenditionId: selection.audioRenditionId,
+    });
+    if (isReplaced(attempt)) {
+      await discardLateLoad(prepared);
+      return;
+    }
+    attempt.prepared = prepared;
+    attempt.wasSent = true;
+    publishedLoads.push(prepared);
+    const load = createLoad(item, prepared, {isRetry: attempt.isRelayForced});
+    machine.dispatch('loadSent', {load, selection});
+    await connection.sendWhenOpen(
+      () => sendLoad(attempt, load),
+      () => isReplaced(attempt),
+    );
+    if (!isReplaced(attempt)) {
+      loadedAtMs = Date.now();
+      releaseLoadsExcept(prepared);
+      machine.dispatch('loadSucceeded', {isPaused: attempt.isPaused});
+    }
+  }
+
+  function failItem(code) {
+    releaseLoadsExcept(null);
+    const error = createPlaybackError(machine.getState().item, code);
+    machine.dispatch('itemFailed', {error});
+  }
+
+  function handleFailure(attempt, error) {
+    const code = getFailureCode(error, attempt.prepared);
+    if (attempt.wasSent) {
+      failItem(code);
+    } else if (attempt.isOptional) {
+      machine.dispatch('reloadAbandoned');
+      notices.show({
+        message: "Couldn't apply that change",
+        detail: createPlaybackError(machine.getState().item, code).detail,
+        isError: true,
+      });
+    } else {
+      // No LOAD replaced the previous item. The TV rejects these if it has none.
+      Promise.allSettled([
+        castReceiver.pause(),
+        castReceiver.setUpcomingItems([]),
+      ]);
+      failItem(code);
+    }
+  }
+
+  async function runAttempts(attempt) {
+    try {
+      await attemptLoad(attempt);
+    } catch (error) {
+      if (isReplaced(attempt)) {
+        return;
+      }
+      if (attempt.prepared?.mode === 'direct' && !attempt.isRelayForced) {
+        await runAttempts({...attempt, isRelayForced: true});
+      } else {
+        handleFailure(attempt, error);
+      }
+    }
+  }
+
+  async function startLoad(eventType, payload, options) {
+    if (!hasSession(machine.getState())) {
+      return;
+    }
+    const requestId = createId();
+    machine.dispatch(eventType, {...payload, requestId});
+    await runAttempts({
+      requestId,
+      isPaused: false,
+      isRelayForced: false,
+      isOptional: false,
+      wasSent: false,
+      prepared: null,
+      ...options,
+    });
+  }
+
+  const unsubscribe = machine.subscribe(({event}) => {
+    if (
+      ['sessionClosed', 'playbackAdopted', 'playbackStopped'].includes(
+        event.type,
+      )
+    ) {
+      releaseLoadsExcept(null);
+    }
+  });
+
+  return {
+    /** @param {import('./sessionState.js').PlayRequest} request */
+    loadItem: request =>
+      startLoad(
+        'itemRequested',
+        {request},
+        {isPaused: request.isPaused ?? false},
+      ),
+
+    /** Loads the current item again at its position, with the current selection. */
+    async reloadItem() {
+      const state = machine.getState();
+      if (isActive(state)) {
+        await startLoad('reloadRequested', null, {
+          isRelayForced: state.load?.isRetry ?? false,
+          isOptional: state.hasStarted && state.loadRequestId === null,
+        });
+      }
+    },
+
+    /** Replaces media whose URLs on the phone no longer work. */
+    republishItem: () =>
+      startLoad('reloadRequested', null, {
+        isRelayForced: machine.getState().load.isRetry,
+      }),
+
+    /** Retries media that failed after the TV accepted it, or fails the item. */
+    async recoverItem(errorCode) {
+      const {load} = machine.getState();
+      if (load.isRetry && Date.now() - loadedAtMs < RETRY_RENEWAL_MS) {
+        failItem(errorCode);
+      } else {
+        await startLoad('reloadRequested', null, {isRelayForced: true});
+      }
+    },
+
+    dispose: unsubscribe,
+  };
+}
