@@ -1,0 +1,128 @@
+// What a URL or content type says about media. Shared with the detection script.
+
+const FORMAT_BY_EXTENSION = new Map([
+  ['m3u8', 'hls'],
+  ['mpd', 'dash'],
+  ['mp4', 'mp4'],
+  ['m4v', 'mp4'],
+  ['mov', 'mp4'],
+  ['webm', 'webm'],
+  ['mkv', 'other'],
+  ['ogv', 'other'],
+]);
+
+const FORMAT_BY_TYPE_PATTERN = [
+  [/mpegurl|^(hls|m3u8)$/i, 'hls'],
+  [/dash\+xml|^(dash|mpd)$/i, 'dash'],
+  [/^(video\/(mp4|x-m4v|quicktime)|mp4$)/i, 'mp4'],
+  [/^(video\/webm|webm$)/i, 'webm'],
+  [/^video\/(ogg|x-matroska)/i, 'other'],
+];
+
+const SEGMENT_EXTENSION = /\.(ts|m2ts|m4s|m4f|m4a|mp4a|cmf[avt]|fmp4|aac)$/i;
+const SEGMENT_FILE_NAME =
+  /(^|[-_.])(init(ialization)?([-_.]|\d)|(seg(ment)?|chunk|frag(ment)?|fileSequence)[-_]?(stream)?\d)/i;
+const BYTE_RANGE = /[?&/](range[=/]\d+-\d+|bytestart=\d)/i;
+
+const AD_HOST = /^(ads?|adserver)\d*\..+\./;
+// Not `/ad/`: hashed storage paths contain it.
+const AD_PATH =
+  /\/(ads|adverts?|vast|vpaid)\/|[/_-](pre|mid|post)-?roll[\d/_.-]|\/(ad|advert)([-_]?\d+s?)?\.\w+$/i;
+
+// Signatures, expiry times and cache busters: they vary for one resource.
+const VOLATILE_PARAMETER =
+  /^(_|_hls_\w+|cb|cmcd|rnd|rand|nocache|ts|timestamp|token|auth|exp|expires?|sig|signature|hmac|hdnts|hdnea|policy|key-pair-id|x-amz-[\w-]+)=/i;
+// Tracking and playback position: they vary for one page.
+const PAGE_STATE_PARAMETER =
+  /^(utm_\w+|fbclid|gclid|ref|si|t|time|autoplay|muted)=/i;
+
+function removeParameters(search, pattern) {
+  const parameters = search
+    .slice(1)
+    .split('&')
+    .filter(parameter => parameter && !pattern.test(parameter));
+  return parameters.length > 0 ? `?${parameters.join('&')}` : '';
+}
+
+/**
+ * @param {URL} url
+ * @returns {string} The last path segment, still percent-encoded.
+ */
+export function getFileName({pathname}) {
+  return pathname.slice(pathname.lastIndexOf('/') + 1);
+}
+
+/**
+ * @param {URL} url
+ * @returns {import('./detectionTypes.js').MediaFormat | undefined}
+ */
+export function getFormatFromUrl({pathname, search}) {
+  if (/format=m3u8/i.test(pathname + search)) {
+    return 'hls';
+  }
+  const match = /[^/]\.(\w+)(;[^/]*|\/)?$/.exec(pathname);
+  return match ? FORMAT_BY_EXTENSION.get(match[1].toLowerCase()) : undefined;
+}
+
+/**
+ * @param {string | null | undefined} type A content type, or a player's name for a format.
+ * @returns {import('./detectionTypes.js').MediaFormat | undefined}
+ */
+export function getFormatFromType(type) {
+  return FORMAT_BY_TYPE_PATTERN.find(([pattern]) =>
+    pattern.test(type ?? ''),
+  )?.[1];
+}
+
+/**
+ * @param {string | undefined} format
+ * @returns {boolean}
+ */
+export function isManifestFormat(format) {
+  return format === 'hls' || format === 'dash';
+}
+
+/**
+ * @param {URL} url
+ * @returns {boolean} Whether `url` is named like one part of a segmented stream.
+ */
+export function isSegmentUrl(url) {
+  return (
+    !isManifestFormat(getFormatFromUrl(url)) &&
+    (SEGMENT_EXTENSION.test(url.pathname) ||
+      SEGMENT_FILE_NAME.test(getFileName(url)) ||
+      BYTE_RANGE.test(url.pathname + url.search))
+  );
+}
+
+/**
+ * @param {URL} url
+ * @returns {boolean} Whether `url` is named like an ad clip.
+ */
+export function isAdUrl({hostname, pathname}) {
+  return AD_HOST.test(hostname) || AD_PATH.test(pathname);
+}
+
+/**
+ * @param {URL} url
+ * @returns {string} Equal for URLs that name the same media resource.
+ */
+export function getUrlKey({host, pathname, search}) {
+  // Without a media file name, any parameter may be what selects the resource.
+  const hasFileName = getFormatFromUrl({pathname, search: ''}) !== undefined;
+  const query = hasFileName
+    ? removeParameters(search, VOLATILE_PARAMETER)
+    : search;
+  return host + pathname + query;
+}
+
+/**
+ * @param {URL | Location} url
+ * @returns {string} Equal for URLs that show the same page. A fragment counts only as a route (`#/`, `#!`).
+ */
+export function getPageKey({host, pathname, search, hash}) {
+  const route = /^#[/!]/.test(hash) ? hash : '';
+  return (
+    host + pathname + removeParameters(search, PAGE_STATE_PARAMETER) + route
+  );
+}

@@ -1,0 +1,90 @@
+// What the markup around an element says about its media.
+import {toTitle} from './frame.js';
+
+const MAX_ANCESTOR_COUNT = 6;
+// Whole class names and ids only: 'has-ads' and 'ad-free' describe content.
+const AD_NAME =
+  /^(ima|vast|video|google|jw|vjs)?[-_]?(ads?|advert(isement|ising)?|(pre|mid|post)-?roll|outstream|sponsored|adsbygoogle)([-_]{0,2}(container|slot|unit|wrapper|wrap|player|video|banner|box|frame|iframe|overlay|clip))*([-_/]?\d.*)?$/i;
+const AD_BREAK_CLASS =
+  /(^|[\s-])(ad-(showing|playing|loading|interrupting)|flag-ads|playing-ad)(\s|$)/;
+
+function listAncestors(element) {
+  const ancestors = [];
+  let current = element;
+  while (
+    current &&
+    current !== document.body &&
+    ancestors.length < MAX_ANCESTOR_COUNT
+  ) {
+    ancestors.push(current);
+    current = current.parentElement ?? current.parentNode?.host;
+  }
+  return ancestors;
+}
+
+function isAdElement(element) {
+  const labels = ['id', 'title', 'aria-label'].map(
+    name => element.getAttribute(name) ?? '',
+  );
+  return [...labels, ...element.classList].some(name => AD_NAME.test(name));
+}
+
+/**
+ * @param {Element} element
+ * @returns {boolean} Whether it, or the same-origin frame around it, is in an ad slot.
+ */
+export function isInAdSlot(element) {
+  // Safari logs an error for `frameElement` across origins, and returns null.
+  return [element, window.frameElement].some(start =>
+    listAncestors(start).some(isAdElement),
+  );
+}
+
+/**
+ * @param {Element} element
+ * @returns {boolean} Whether its player says that an ad is playing now.
+ */
+export function isInAdBreak(element) {
+  return listAncestors(element).some(ancestor =>
+    AD_BREAK_CLASS.test(ancestor.getAttribute('class') ?? ''),
+  );
+}
+
+/**
+ * @param {Element} element
+ * @returns {string | undefined}
+ */
+export function getOwnTitle(element) {
+  return ['data-title', 'title', 'aria-label']
+    .map(name => toTitle(element.getAttribute(name)))
+    .find(Boolean);
+}
+
+/**
+ * @param {Element} element
+ * @returns {string | undefined} The caption or heading that belongs to this element alone.
+ */
+export function getNearbyTitle(element) {
+  const selector = 'figcaption,h1,h2,h3,h4';
+  for (const ancestor of listAncestors(element)) {
+    if (ancestor.getElementsByTagName('video').length > 1) {
+      break;
+    }
+    const previous = ancestor.previousElementSibling;
+    const heading =
+      ancestor.querySelector(selector) ??
+      (previous?.matches('h1,h2,h3,h4') ? previous : null);
+    if (heading) {
+      return toTitle(heading.textContent);
+    }
+  }
+  return undefined;
+}
+
+/**
+ * @param {Element} element
+ * @returns {boolean}
+ */
+export function isRendered(element) {
+  return element.getClientRects().length > 0;
+}

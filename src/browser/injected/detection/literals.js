@@ -1,0 +1,98 @@
+// A tolerant scanner for the strings in JSON, JavaScript and markup. It never
+// evaluates the text, and runs in linear time.
+
+const TOKEN = new RegExp(
+  [
+    /"(?:[^"\\\n]+|\\.)*"?/,
+    /'(?:[^'\\\n]+|\\.)*'?/,
+    /`[^`]*`?/,
+    /https?:\\*\/\\*\/[^\s"'`<>\]]+/,
+    /\/\/.*|\/\*[^]*?(?:\*\/|$)/,
+    /[\w$-]+/,
+    /[{}[\]:=,;+]/,
+  ]
+    .map(pattern => pattern.source)
+    .join('|'),
+  'g',
+);
+const ESCAPE = /\\(?:u([\da-f]{4})|x([\da-f]{2})|(.))/gi;
+const MAX_DEPTH = 40;
+
+/**
+ * @typedef {object} Scope An object, array or block.
+ * @property {string} key The property or variable that holds it.
+ * @property {Scope | null} parent
+ * @property {boolean} isArray
+ * @property {number} depth
+ * @property {Map<string, string>} fields String and number properties, by lowercase name.
+ *
+ * @typedef {{key: string, value: string, scope: Scope, isProperty: boolean}} Literal
+ */
+
+function unescapeText(text) {
+  return text.replace(ESCAPE, (_escape, unicode, hex, character) => {
+    if (character) {
+      return 'nrt'.includes(character) ? '\n' : character;
+    }
+    return String.fromCharCode(parseInt(unicode ?? hex, 16));
+  });
+}
+
+const isQuoted = token => '"\'`'.includes(token[0]);
+const readToken = token =>
+  unescapeText(isQuoted(token) ? token.slice(1, -1) : token);
+
+function createScope(key, parent, isArray) {
+  const depth = parent ? parent.depth + 1 : 0;
+  return {key, parent, isArray, depth, fields: new Map()};
+}
+
+function getKeyBefore(tokens, index) {
+  const isAssigned = tokens[index - 1] === ':' || tokens[index - 1] === '=';
+  return isAssigned && index >= 2 ? readToken(tokens[index - 2]) : '';
+}
+
+/**
+ * @param {string} text
+ * @returns {Literal[]} Every whole string or bare URL. An operand of `+` is not whole.
+ */
+export function findLiterals(text) {
+  const tokens = (text.match(TOKEN) ?? []).filter(token => token[0] !== '/');
+  const literals = [];
+  let scope = createScope('', null, false);
+
+  tokens.forEach((token, index) => {
+    if (token === '{' || token === '[') {
+      const parent = scope.depth < MAX_DEPTH ? scope : scope.parent;
+      scope = createScope(getKeyBefore(tokens, index), parent, token === '[');
+      return;
+    }
+    if (token === '}' || token === ']') {
+      scope = scope.parent ?? scope;
+      return;
+    }
+    const isText = isQuoted(token) || /^https?:/.test(token);
+    const isProperty = tokens[index - 1] === ':';
+    const isOperand = tokens[index - 1] === '+' || tokens[index + 1] === '+';
+    if (isOperand || !(isText || (isProperty && /^\d+$/.test(token)))) {
+      return;
+    }
+    const key = getKeyBefore(tokens, index);
+    const value = readToken(token);
+    if (isProperty) {
+      scope.fields.set(key.toLowerCase(), value);
+    }
+    if (isText) {
+      literals.push({key, value, scope, isProperty});
+    }
+  });
+  return literals;
+}
+
+/**
+ * @param {Scope} scope
+ * @returns {Scope[]} `scope` and its ancestors, innermost first.
+ */
+export function listScopes(scope) {
+  return scope ? [scope, ...listScopes(scope.parent)] : [];
+}

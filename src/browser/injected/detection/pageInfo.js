@@ -1,0 +1,52 @@
+// Tells the app which page the following reports belong to.
+import {createId} from '../../../utils/createId.js';
+import {postToApp} from '../bridge.js';
+import {isMainFrame, resolveUrl, toTitle} from './frame.js';
+import {getMetaContent} from './markup.js';
+
+let page = null;
+let postedJson = '';
+let metadata = {};
+// Single-page apps often leave the first route's metadata in place.
+let staleMetadata = {};
+
+function readMetadata() {
+  return {
+    title: toTitle(getMetaContent('og:title')),
+    imageUrl: resolveUrl(
+      getMetaContent('og:image') ?? getMetaContent('twitter:image'),
+    )?.href,
+  };
+}
+
+const getFreshValue = name =>
+  metadata[name] === staleMetadata[name] ? undefined : metadata[name];
+
+/** Posts the page's identity and metadata, if they have changed. */
+export function postPageInfo() {
+  if (!page) {
+    return;
+  }
+  metadata = readMetadata();
+  const message = {
+    type: 'page',
+    ...page,
+    title: getFreshValue('title'),
+    imageUrl: getFreshValue('imageUrl'),
+    siteName: toTitle(getMetaContent('og:site_name')),
+  };
+  const json = JSON.stringify(message);
+  if (json !== postedJson) {
+    postedJson = json;
+    postToApp(message);
+  }
+}
+
+/** @param {{isNewRoute: boolean}} options */
+export function announcePage({isNewRoute}) {
+  if (isMainFrame()) {
+    page = {pageId: createId(), pageUrl: location.href};
+    staleMetadata = isNewRoute ? metadata : staleMetadata;
+    postPageInfo();
+  }
+}
