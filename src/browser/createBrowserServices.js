@@ -32,30 +32,28 @@ export function createBrowserServices(dependencies) {
   const privateProfile = createPrivateProfile({...dependencies, tabs});
   const navigation = createNavigation({tabs, pages, detection});
   const findInPage = createFindInPage({tabs, pages});
-  const policy = createNavigationPolicy({...dependencies, tabs, openPage});
+  const policy = createNavigationPolicy({...dependencies, tabs, openTab});
   const viewServices = {tabs, pages, visits, policy, findInPage};
 
   /**
-   * Opens and activates a tab on the start page.
+   * Opens and activates a tab, on the start page unless `fields.url` is given.
    *
-   * @param {{isPrivate?: boolean}} [fields]
+   * @param {Partial<import('./tabs/createTabs.js').Tab>} [fields]
    * @returns {Promise<boolean>} False when a private tab is not available.
    */
-  function openTab(fields) {
-    return openPage('', fields);
-  }
-
-  /** As `openTab`, with `url` loading in it. */
-  async function openPage(url, fields = {}) {
+  async function openTab(fields = {}) {
     if (fields.isPrivate && !(await privateProfile.prepareProfile())) {
       return false;
     }
     tabs.addTab(fields);
-    if (url) {
-      navigation.loadUrl(url);
-    }
-    pageOpened.emit();
     return true;
+  }
+
+  /** Opens `url` in a new tab and asks the interface to show it. */
+  async function openPage(url, {isPrivate = false} = {}) {
+    if (await openTab({url, isPrivate})) {
+      pageOpened.emit();
+    }
   }
 
   const reportFailure = message => () => notices.show({message, isError: true});

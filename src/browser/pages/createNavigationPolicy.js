@@ -11,14 +11,14 @@ import {isWebViewUrl, toExternalUrl} from './externalLinks.js';
  * @param {import('../../utils/createNotices.js').Notices} dependencies.notices
  * @param {import('../../settings/createSettings.js').Settings} dependencies.settings
  * @param {ReturnType<typeof import('../tabs/createTabs.js').createTabs>} dependencies.tabs
- * @param {(url: string, fields: object) => Promise<boolean>} dependencies.openPage
+ * @param {(fields: object) => Promise<boolean>} dependencies.openTab
  */
 export function createNavigationPolicy({
   platform,
   notices,
   settings,
   tabs,
-  openPage,
+  openTab,
 }) {
   const isActiveTab = tab => tab.id === tabs.getActiveTab().id;
 
@@ -63,7 +63,7 @@ export function createNavigationPolicy({
       }
       const {id, isPrivate, desktopMode} = tab;
       const openWindow = () =>
-        openPage(url, {openerTabId: id, isPrivate, desktopMode});
+        openTab({url, openerTabId: id, isPrivate, desktopMode});
       const {popupBlock} = settings.store.getState();
       if (!isActiveTab(tab) || (popupBlock && isBlockedUrl(url))) {
         notices.show({

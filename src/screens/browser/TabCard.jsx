@@ -1,0 +1,92 @@
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText.jsx';
+import {Artwork} from '../../components/Artwork.jsx';
+import {Badge} from '../../components/Badge.jsx';
+import {IconButton} from '../../components/IconButton.jsx';
+import {Touchable} from '../../components/Touchable.jsx';
+import {createThemedStyles} from '../../context/ThemeContext.jsx';
+import {radius, space} from '../../theme/tokens.js';
+import {formatCount} from '../../utils/formatText.js';
+import {getDisplayHost} from '../../utils/urls.js';
+import {getPageTitle} from './pageLabels.js';
+import {useDetectedVideos} from './useTabState.js';
+
+const RING_WIDTH = 2;
+
+/**
+ * @param {object} props
+ * @param {import('../../browser/tabs/createTabs.js').Tab} props.tab
+ * @param {boolean} props.isActive
+ * @param {() => void} props.onPress
+ * @param {() => void} props.onClose
+ */
+export function TabCard({tab, isActive, onPress, onClose, style}) {
+  const styles = useStyles();
+  const videos = useDetectedVideos(tab.id);
+  const title = getPageTitle(tab);
+  return (
+    <View style={[styles.ring, isActive && styles.activeRing, style]}>
+      <Touchable
+        aria-label={title}
+        aria-selected={isActive}
+        onPress={onPress}
+        style={[styles.card, tab.isPrivate && styles.privateCard]}>
+        <Artwork
+          uri={videos.find(video => video.thumbnailUrl)?.thumbnailUrl}
+          title={title}
+          icon={tab.url ? undefined : 'compass-outline'}
+          iconSize={30}
+          isPrivate={tab.isPrivate}
+          style={styles.picture}>
+          {videos.length > 0 && (
+            <Badge
+              label={formatCount(videos.length, 'video')}
+              style={styles.badge}
+            />
+          )}
+        </Artwork>
+        <View style={styles.texts}>
+          <AppText variant="bodyBold" numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText
+            variant="secondary"
+            color={tab.isPrivate ? 'privateTextSecondary' : 'textSecondary'}
+            numberOfLines={1}>
+            {getDisplayHost(tab.url) || 'Start page'}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="close"
+        label={`Close ${title}`}
+        size={16}
+        color="onPicture"
+        background="pictureScrim"
+        diameter={26}
+        onPress={onClose}
+        style={styles.close}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  ring: {
+    padding: RING_WIDTH,
+    borderWidth: RING_WIDTH,
+    borderColor: 'transparent',
+    borderRadius: radius.card + 2 * RING_WIDTH,
+  },
+  activeRing: {borderColor: colors.accentText},
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  privateCard: {backgroundColor: colors.privateSurface},
+  picture: {aspectRatio: 3 / 2, borderRadius: 0},
+  badge: {position: 'absolute', left: space.sm, bottom: space.sm},
+  texts: {paddingHorizontal: space.md, paddingVertical: 10},
+  close: {position: 'absolute', top: 0, right: 0},
+}));

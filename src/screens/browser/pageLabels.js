@@ -1,0 +1,41 @@
+import {getDisplayHost} from '../../utils/urls.js';
+
+/**
+ * @param {{url: string, title: string}} page
+ * @returns {string} The title, else the host.
+ */
+export function getPageTitle({url, title}) {
+  return title || getDisplayHost(url) || 'New tab';
+}
+
+/**
+ * @param {number} timeMs
+ * @param {number} nowMs
+ * @returns {string} Such as `Today`, `Yesterday` or `Friday 8 January`.
+ */
+export function formatDay(timeMs, nowMs) {
+  const date = new Date(timeMs);
+  const today = new Date(nowMs);
+  const yesterday = new Date(nowMs);
+  yesterday.setDate(today.getDate() - 1);
+  if (date.toDateString() === today.toDateString()) {
+    return 'Today';
+  }
+  if (date.toDateString() === yesterday.toDateString()) {
+    return 'Yesterday';
+  }
+  return date.toLocaleDateString(undefined, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+    year: date.getFullYear() === today.getFullYear() ? undefined : 'numeric',
+  });
+}
+
+/** @returns {string} The time of day in the phone's format. */
+export function formatTimeOfDay(timeMs) {
+  return new Date(timeMs).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
