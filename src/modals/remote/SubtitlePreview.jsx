@@ -1,0 +1,55 @@
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText.jsx';
+import {ItemArtwork} from '../../components/ItemArtwork.jsx';
+import {useSession} from '../../hooks/useSession.js';
+import {space} from '../../theme/tokens.js';
+
+const BASE_FONT_SIZE = 16;
+
+const toHexAlpha = opacity =>
+  Math.round(opacity * 255)
+    .toString(16)
+    .padStart(2, '0');
+
+/**
+ * A line of subtitles over the current item's art.
+ *
+ * @param {{text: string | null, subtitleStyle: import('../../receivers/receiverTypes.js').SubtitleStyle}} props
+ */
+export function SubtitlePreview({text, subtitleStyle}) {
+  const item = useSession(state => state.item);
+  const {sizePct, color, bgColor, bgOpacity} = subtitleStyle;
+  const fontSize = (BASE_FONT_SIZE * sizePct) / 100;
+  if (!item) {
+    return null;
+  }
+  return (
+    <ItemArtwork item={item} style={styles.picture}>
+      <AppText
+        allowFontScaling={false}
+        numberOfLines={2}
+        style={[
+          styles.cue,
+          {
+            fontSize,
+            lineHeight: fontSize * 1.3,
+            color,
+            backgroundColor: bgColor + toHexAlpha(bgOpacity),
+          },
+        ]}>
+        {text ?? 'Subtitles look like this'}
+      </AppText>
+    </ItemArtwork>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: {height: 116},
+  cue: {
+    position: 'absolute',
+    bottom: space.md,
+    maxWidth: '92%',
+    paddingHorizontal: 6,
+    textAlign: 'center',
+  },
+});
