@@ -1,6 +1,8 @@
 const URL_PREFIX = /^https?:\/\/(www\.)?/;
 const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// Older matches are too stale to be ranked first.
+const MAX_RANKED_MATCH_COUNT = 1000;
 
 function foldText(text) {
   const lowerCaseText = text.toLowerCase().replace(URL_PREFIX, '');
@@ -18,7 +20,8 @@ function foldText(text) {
  * @returns {Page & {searchText: string}}
  */
 export function addSearchText(page) {
-  return {...page, searchText: `${foldText(page.url)} ${foldText(page.title)}`};
+  const searchText = [foldText(page.url), foldText(page.title)].join(' ');
+  return {...page, searchText};
 }
 
 /**
@@ -28,10 +31,24 @@ export function addSearchText(page) {
  * @returns {Page[]} The pages that contain every word of `query`, in their order.
  */
 export function searchPages(pages, query) {
-  const words = new Set(foldText(query.trim()).split(/\s+/).filter(Boolean));
-  let matches = pages;
-  for (const word of words) {
-    matches = matches.filter(page => page.searchText.includes(word));
+  const words = foldText(query.trim()).split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return pages;
+  }
+  const matches = [];
+  // The word that the previous page lacked is tested first, so most pages take
+  // one test however many words there are.
+  let wordIndex = 0;
+  for (let index = 0; index < pages.length; index += 1) {
+    const {searchText} = pages[index];
+    let remainingCount = words.length;
+    while (remainingCount > 0 && searchText.includes(words[wordIndex])) {
+      remainingCount -= 1;
+      wordIndex = (wordIndex + 1) % words.length;
+    }
+    if (remainingCount === 0) {
+      matches.push(pages[index]);
+    }
   }
   return matches;
 }
@@ -51,7 +68,9 @@ export function suggestPages({bookmarks, historyEntries}, query, maxCount) {
   const matches = bookmarkMatches.concat(searchPages(historyEntries, query));
   // A page occurs at most twice: as a bookmark and as a history entry.
   const candidates = [
-    matches.filter(page => page.searchText.startsWith(prefix)),
+    matches
+      .slice(0, MAX_RANKED_MATCH_COUNT)
+      .filter(page => page.searchText.startsWith(prefix)),
     matches,
   ].flatMap(pages => pages.slice(0, maxCount * 2));
 

@@ -1,3 +1,7 @@
+import {getFormatFromUrl} from '../detection/mediaUrls.js';
+
+const LOAD_STARTED = {error: null, isLoading: true, progress: 0};
+
 /**
  * The user's navigation commands. Each acts on the active tab.
  *
@@ -9,14 +13,18 @@
 export function createNavigation({tabs, pages, detection}) {
   /** @param {string} url HTTP(S). */
   function loadUrl(url) {
-    const {id, isPrivate} = tabs.getActiveTab();
+    const {id, isPrivate, desktopMode} = tabs.getActiveTab();
     const view = pages.getView(id);
+    if (view && getFormatFromUrl(new URL(url))) {
+      // A web view that cannot display the media stays on its current page and
+      // reports that page's URL again.
+      tabs.addTab({url, isPrivate, desktopMode, openerTabId: id});
+      return;
+    }
     tabs.updateTab(id, {url, title: '', forwardUrl: null});
-    detection.resetTab(id);
-    // A web view reports no navigation for a media URL that it cannot display.
-    detection.handleNavigation(id, {url, title: '', isPrivate});
+    detection.handleNavigation(id, tabs.getTab(id));
     if (view) {
-      pages.updatePage(id, {error: null, isLoading: true, progress: 0});
+      pages.updatePage(id, LOAD_STARTED);
       view.loadUrl(url);
     } else {
       pages.replaceView(id);
@@ -24,17 +32,15 @@ export function createNavigation({tabs, pages, detection}) {
   }
 
   function reloadPage() {
-    const {id, url} = tabs.getActiveTab();
+    const {id} = tabs.getActiveTab();
     const page = pages.getPage(id);
-    if (page?.error) {
-      // After a failed load, WKWebView would reload the previous page.
-      loadUrl(url);
+    if (page?.error === 'crash') {
+      pages.replaceView(id);
     } else if (page) {
       detection.resetTab(id);
       pages.updatePage(id, {
+        ...LOAD_STARTED,
         reloadCount: page.reloadCount + 1,
-        isLoading: true,
-        progress: 0,
       });
     }
   }
