@@ -1,6 +1,6 @@
 import {requireNativeModule} from 'expo';
 
-const nativeModule = requireNativeModule('BeamletMediaServer');
+const nativeModule = requireNativeModule('MediaServer');
 
 function subscribe(eventName, listener) {
   const subscription = nativeModule.addListener(eventName, listener);
