@@ -1,0 +1,30 @@
+import mime from 'mime';
+import {createCastItem} from '../casting/castItem.js';
+
+/**
+ * @param {Pick<import('./mediaTypes.js').MediaAsset, 'title' | 'fileName'>} asset
+ * @returns {string} The title from the tags, else the file name without its extension.
+ */
+export function getAssetTitle({title, fileName}) {
+  return title || fileName.replace(/(?<=.)\.[a-z\d]{2,5}$/i, '');
+}
+
+/**
+ * @param {import('./mediaTypes.js').MediaAsset} asset A video or a track.
+ * @returns {import('../casting/castItem.js').CastItem}
+ */
+export function createAssetItem(asset) {
+  return createCastItem({
+    source: 'local',
+    kind: asset.kind,
+    uri: asset.uri,
+    title: getAssetTitle(asset),
+    artUrl: asset.thumbnailUri,
+    mimeType: asset.mimeType ?? mime.getType(asset.fileName),
+    durationSec: asset.durationSec ?? null,
+    height: asset.height ?? null,
+    assetId: asset.id,
+    artist: asset.artist ?? null,
+    album: asset.album ?? null,
+  });
+}
