@@ -48,13 +48,13 @@ export function createLibrary(dependencies) {
     const result = await importChannels(id, source, {
       signal: controller.signal,
       onProgress,
-      saveVersion,
+      saveVersion(version, channelPages) {
+        guides.expireGuide(id);
+        return saveVersion(version, channelPages);
+      },
     });
     if (controllerByPlaylistId.get(id) === controller) {
       controllerByPlaylistId.delete(id);
-    }
-    if (result.playlist) {
-      guides.expireGuide(id);
     }
     return result;
   }

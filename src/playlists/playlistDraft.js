@@ -9,15 +9,6 @@ export function getDefaultName({url, file}) {
   return name || 'Playlist';
 }
 
-/**
- * The host or file name only: the rest of a URL may hold credentials.
- *
- * @param {import('./playlistTypes.js').Playlist} playlist
- */
-export function getSourceLabel({sourceType, sourceUri}) {
-  return sourceType === 'url' ? getDisplayHost(sourceUri) : sourceUri;
-}
-
 /** Providers hand out addresses without a scheme, and most serve plain HTTP. */
 function parseTypedUrl(text) {
   const hasScheme = ANY_SCHEME.test(text);

@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {createPinPrompt} from './createPinPrompt.js';
-import {createPinVerifier, PIN_RECORD_NAME} from './createPinVerifier.js';
+import {createPinVerifier} from './createPinVerifier.js';
 import {
   applyLock,
   hasAnyLock,
@@ -11,9 +11,6 @@ import {
 } from './lockRules.js';
 
 const LOCKS_RECORD_NAME = 'parentalLocks';
-
-/** Removing one of these records lifts the locks, so only `removePin` may. */
-export const PARENTAL_RECORD_NAMES = [PIN_RECORD_NAME, LOCKS_RECORD_NAME];
 
 // Everything counts as locked until `restore` has read both records.
 const INITIAL_STATE = {
@@ -50,6 +47,14 @@ export function createParentalLock({platform, storage}) {
     if (appState === 'background') {
       cancelPrompt();
       endUnlock();
+    }
+  });
+
+  // Settings can reset an unreadable record, after asking for the PIN.
+  const unsubscribeFromStorage = storage.store.subscribe((_, previous) => {
+    const wasUnreadable = previous.unreadableNames.includes(LOCKS_RECORD_NAME);
+    if (wasUnreadable && !storage.isUnreadable(LOCKS_RECORD_NAME)) {
+      store.setState({locksByPlaylistId: {}});
     }
   });
 
@@ -116,24 +121,25 @@ export function createParentalLock({platform, storage}) {
       return true;
     },
 
-    /** @param {import('./lockRules.js').LockTarget} target */
-    async addLock(target) {
-      if (!store.getState().hasPin && !(await setPin())) {
+    /**
+     * Locking asks for a new PIN where none is set, and takes effect at once.
+     * Removing a lock asks for the PIN.
+     *
+     * @param {import('./lockRules.js').LockTarget} target
+     * @param {boolean} isLocked
+     */
+    async setLock(target, isLocked) {
+      const isAllowed = isLocked
+        ? store.getState().hasPin || (await setPin())
+        : await requestUnlock();
+      if (!isAllowed) {
         return false;
       }
       const {playlistId} = target;
-      saveLocks(playlistId, applyLock(getLocks(playlistId), target, true));
-      endUnlock();
-      return true;
-    },
-
-    /** @param {import('./lockRules.js').LockTarget} target */
-    async removeLock(target) {
-      if (!(await requestUnlock())) {
-        return false;
+      saveLocks(playlistId, applyLock(getLocks(playlistId), target, isLocked));
+      if (isLocked) {
+        endUnlock();
       }
-      const {playlistId} = target;
-      saveLocks(playlistId, applyLock(getLocks(playlistId), target, false));
       return true;
     },
 
@@ -171,6 +177,7 @@ export function createParentalLock({platform, storage}) {
 
     dispose() {
       unsubscribeFromAppState();
+      unsubscribeFromStorage();
       cancelPrompt();
     },
   };

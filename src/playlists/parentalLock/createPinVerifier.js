@@ -1,7 +1,7 @@
 export const PIN_LENGTH = 4;
 export const MAX_ATTEMPT_COUNT = 5;
 export const LOCKOUT_MS = 60_000;
-export const PIN_RECORD_NAME = 'parentalPin';
+const PIN_RECORD_NAME = 'parentalPin';
 
 const SALT_BYTE_COUNT = 16;
 const NO_FAILURES = {failedAttemptCount: 0, lockoutEndsAt: 0};
