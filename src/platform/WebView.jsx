@@ -65,6 +65,7 @@ export function WebView({
 }) {
   const nativeRef = useRef(null);
   const failedUrlRef = useRef(null);
+  const isLoadingRef = useRef(false);
   const [mountProps] = useState(() => ({
     source: {uri: initialUrl},
     ...getPlatformProps(profile === 'private'),
@@ -90,6 +91,7 @@ export function WebView({
   );
 
   function reportNavigation({url, title, canGoBack, canGoForward, loading}) {
+    isLoadingRef.current = loading;
     if (loading || url !== failedUrlRef.current) {
       failedUrlRef.current = null;
     }
@@ -111,16 +113,20 @@ export function WebView({
     );
   }
 
+  // Android has no start event until the server answers, and a stopped load or
+  // a media document has no finish event, so progress also sets `isLoading`.
   function handleProgress({nativeEvent}) {
-    onProgress(nativeEvent.progress);
-    // A stopped load and a media document end with no `onLoad` event.
-    if (
-      nativeEvent.progress === 1 &&
-      nativeEvent.url &&
-      !failedUrlRef.current
-    ) {
-      reportNavigation({...nativeEvent, loading: false});
+    const {progress, url, title} = nativeEvent;
+    const loading = progress < 1;
+    if (loading !== isLoadingRef.current && !failedUrlRef.current) {
+      reportNavigation({
+        ...nativeEvent,
+        url: url || 'about:blank',
+        title: loading ? '' : title,
+        loading,
+      });
     }
+    onProgress(progress);
   }
 
   function handleError(event) {
