@@ -72,7 +72,7 @@ export function createCastingServices(dependencies) {
   const playback = createPlayback({...core, sleepTimer, autoAdvance});
   const resumePoints = createResumePoints({...core, playback, selectionStore});
   const rejoin = createRejoin({...core, selectionStore, sleepTimer});
-  const connectActions = createConnectActions({...core, rejoin});
+  const connectActions = createConnectActions({...core, playback, rejoin});
   const tracks = createTracks({...core, subtitleStyle});
   const sessionStores = createSessionStores(core);
   const {stopCasting} = connectActions.actions;

@@ -7,8 +7,8 @@ import {getItemKey} from './itemKey.js';
 export const MAX_RESUME_POINT_COUNT = 100;
 
 const RECORD_NAME = 'resumePoints';
-// One tick short of 10 s, so that a crash loses at most 10 s.
-const SAVE_INTERVAL_SEC = 9.5;
+// Leaves room for one clock tick at double speed within the 10 s that a crash may lose.
+const SAVE_DISTANCE_SEC = 9;
 const MIN_DURATION_SEC = 60;
 const MIN_POSITION_SEC = 5;
 const FINISHED_REMAINDER_SEC = 30;
@@ -56,12 +56,12 @@ export function createResumePoints({
   }
 
   function savePoint(state) {
-    const {item, durationSec, selection} = state;
-    const positionSec = selectConfirmedPositionSec(state);
-    savedPositionSec = positionSec;
     if (!isResumable(state)) {
       return;
     }
+    const {item, durationSec, selection} = state;
+    const positionSec = selectConfirmedPositionSec(state);
+    savedPositionSec = positionSec;
     const itemKey = getItemKey(item);
     if (isFinished(positionSec, durationSec)) {
       deletePoint(itemKey);
@@ -77,43 +77,36 @@ export function createResumePoints({
     }
   }
 
-  function saveIfMoved() {
-    const state = machine.getState();
-    const distanceSec = Math.abs(
-      selectConfirmedPositionSec(state) - savedPositionSec,
-    );
-    if (
-      isActive(state) &&
-      distanceSec >= SAVE_INTERVAL_SEC - (state.speed - 1)
-    ) {
+  function saveIfMoved(state) {
+    const positionSec = selectConfirmedPositionSec(state);
+    if (Math.abs(positionSec - savedPositionSec) >= SAVE_DISTANCE_SEC) {
       savePoint(state);
     }
   }
 
   function handleTransition({event, state, previous}) {
-    const hasLeftItem = isActive(previous) && state.item !== previous.item;
     const hasChanged = name => state[name] !== previous[name];
+    const hasHalted =
+      hasChanged('phase') && ['paused', 'ended', 'error'].includes(state.phase);
     if (event.type === 'playbackAdopted') {
       event.passedItems
         .filter(item => !item.isPrivate)
         .forEach(item => deletePoint(getItemKey(item)));
-    } else if (hasLeftItem) {
+    } else if (hasChanged('item') && isActive(previous)) {
       savePoint(previous);
     }
     if (hasChanged('item')) {
-      savedPositionSec = state.positionSec;
-    } else if (
-      (hasChanged('phase') &&
-        ['paused', 'ended', 'error'].includes(state.phase)) ||
-      (hasChanged('selection') && isActive(state))
-    ) {
+      savedPositionSec = 0;
+    } else if (hasHalted || hasChanged('selection')) {
       savePoint(state);
+    } else {
+      saveIfMoved(state);
     }
   }
 
   const unsubscribers = [
     machine.subscribe(handleTransition),
-    clock.subscribeToTicks(saveIfMoved),
+    clock.subscribeToTicks(() => saveIfMoved(machine.getState())),
   ];
 
   return {

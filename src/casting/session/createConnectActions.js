@@ -8,18 +8,7 @@ import {
 } from './sessionState.js';
 
 /** Choosing, switching and leaving a TV, and rejoining the last one. */
-export function createConnectActions({machine, connection, loader, rejoin}) {
-  async function playPendingRequest() {
-    const {link, receiver, pendingRequest} = machine.getState();
-    if (
-      link === 'open' &&
-      pendingRequest &&
-      canPlayOn(receiver, pendingRequest.item)
-    ) {
-      await loader.loadItem(pendingRequest);
-    }
-  }
-
+export function createConnectActions({machine, connection, playback, rejoin}) {
   async function connect(receiver) {
     const state = machine.getState();
     const isSameReceiver = state.receiver?.id === receiver.id;
@@ -42,7 +31,7 @@ export function createConnectActions({machine, connection, loader, rejoin}) {
       connection.close('user', {shouldStop: true});
     }
     await connection.open(receiver);
-    await playPendingRequest();
+    await playback.playPendingRequest();
   }
 
   return {
@@ -50,7 +39,7 @@ export function createConnectActions({machine, connection, loader, rejoin}) {
       const receiver = rejoin.getReceiverToRejoin();
       if (receiver && machine.getState().link === 'closed') {
         await connection.open(receiver, {isRejoin: true});
-        await playPendingRequest();
+        await playback.playPendingRequest();
       }
     },
     actions: {

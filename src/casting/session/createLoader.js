@@ -2,20 +2,19 @@ import {createId} from '../../utils/createId.js';
 import {createPlaybackError} from '../errorMessages.js';
 import {createSubtitleForLoad} from '../tracks/subtitleSource.js';
 import {createCustomData, createLoad} from './loadIdentity.js';
-import {hasSession, isActive} from './sessionState.js';
+import {hasSession, isActive, isServedByPhone} from './sessionState.js';
 
 // A load that played this long before failing gets another retry.
 const RETRY_RENEWAL_MS = 30_000;
+const RELEASING_EVENTS = [
+  'sessionClosed',
+  'playbackAdopted',
+  'playbackStopped',
+];
 
-function getFailureCode(error, prepared) {
-  const wasNeverFetched =
-    prepared?.mode !== 'direct' &&
-    prepared?.loadOptions.isMediaBeingFetched?.() === false;
-  return wasNeverFetched &&
-    ['timeout', 'mediaNetworkError'].includes(error.code)
-    ? 'phoneUnreachable'
-    : error.code;
-}
+/** A TV reports every failed fetch alike; the media server knows the cause. */
+const getFailureCode = (code, prepared) =>
+  code === 'notConnected' ? code : (prepared?.getFailureCode() ?? code);
 
 /**
  * Prepares and sends loads. Each request has an id, and every step after an
@@ -46,13 +45,6 @@ export function createLoader({
     publishedLoads = keptLoad ? [keptLoad] : [];
   }
 
-  async function discardLateLoad(prepared) {
-    prepared.release();
-    if (machine.getState().link === 'closed') {
-      await delivery.endSession();
-    }
-  }
-
   function sendLoad(attempt, load) {
     const {item, phase, speed} = machine.getState();
     const {url, contentType, subtitleUrl, loadOptions} = attempt.prepared;
@@ -79,7 +71,7 @@ export function createLoader({
       audioRenditionId: selection.audioRenditionId,
     });
     if (isReplaced(attempt)) {
-      await discardLateLoad(prepared);
+      prepared.release();
       return;
     }
     attempt.prepared = prepared;
@@ -105,7 +97,7 @@ export function createLoader({
   }
 
   function handleFailure(attempt, error) {
-    const code = getFailureCode(error, attempt.prepared);
+    const code = getFailureCode(error.code, attempt.prepared);
     if (attempt.wasSent) {
       failItem(code);
     } else if (attempt.isOptional) {
@@ -157,15 +149,24 @@ export function createLoader({
     });
   }
 
-  const unsubscribe = machine.subscribe(({event}) => {
-    if (
-      ['sessionClosed', 'playbackAdopted', 'playbackStopped'].includes(
-        event.type,
-      )
-    ) {
-      releaseLoadsExcept(null);
-    }
-  });
+  /** Replaces media whose URLs on the phone no longer work. */
+  const republishItem = () =>
+    startLoad('reloadRequested', null, {
+      isRelayForced: machine.getState().load.isRetry,
+    });
+
+  const unsubscribers = [
+    machine.subscribe(({event}) => {
+      if (RELEASING_EVENTS.includes(event.type)) {
+        releaseLoadsExcept(null);
+      }
+    }),
+    delivery.subscribeToAddressChange(() => {
+      if (isServedByPhone(machine.getState())) {
+        republishItem();
+      }
+    }),
+  ];
 
   return {
     /** @param {import('./sessionState.js').PlayRequest} request */
@@ -187,22 +188,18 @@ export function createLoader({
       }
     },
 
-    /** Replaces media whose URLs on the phone no longer work. */
-    republishItem: () =>
-      startLoad('reloadRequested', null, {
-        isRelayForced: machine.getState().load.isRetry,
-      }),
+    republishItem,
 
     /** Retries media that failed after the TV accepted it, or fails the item. */
     async recoverItem(errorCode) {
       const {load} = machine.getState();
       if (load.isRetry && Date.now() - loadedAtMs < RETRY_RENEWAL_MS) {
-        failItem(errorCode);
+        failItem(getFailureCode(errorCode, publishedLoads.at(-1)));
       } else {
         await startLoad('reloadRequested', null, {isRelayForced: true});
       }
     },
 
-    dispose: unsubscribe,
+    dispose: () => unsubscribers.forEach(unsubscribe => unsubscribe()),
   };
 }

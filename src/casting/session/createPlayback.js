@@ -34,6 +34,21 @@ export function createPlayback({
   const playUnlocked = request =>
     runUnlocked(request.item, () => playRequest(request));
 
+  const cancelPendingItem = () =>
+    machine.dispatch('requestDeferred', {request: null});
+
+  async function playPendingRequest() {
+    const {link, receiver, pendingRequest: request} = machine.getState();
+    if (link !== 'open' || !request || !canPlayOn(receiver, request.item)) {
+      return;
+    }
+    // The unlock ends when the app leaves the screen, also while the picker is open.
+    if (itemLock.isItemLocked(request.item)) {
+      cancelPendingItem();
+    }
+    await playUnlocked(request);
+  }
+
   const isOnChannel = ({item}) =>
     Boolean(item?.channel) && !queue.isQueued(item);
 
@@ -111,6 +126,7 @@ export function createPlayback({
 
   return {
     playRequest,
+    playPendingRequest,
     runUnlocked,
     actions: {
       castItem: (item, {startSec} = {}) => playUnlocked({item, startSec}),
@@ -138,8 +154,7 @@ export function createPlayback({
         }
       },
 
-      cancelPendingItem: () =>
-        machine.dispatch('requestDeferred', {request: null}),
+      cancelPendingItem,
       playNext: () => playAdjacentItem('next'),
       playPrevious: () => playAdjacentItem('previous'),
     },

@@ -138,9 +138,9 @@ export function selectPositionSec(state, nowMs = Date.now()) {
   );
 }
 
-/** The position without the time since the TV was lost, which it may not have played. */
-export const selectConfirmedPositionSec = (state, nowMs = Date.now()) =>
-  selectPositionSec(state, state.lostAtMs ?? nowMs);
+/** A lost TV may be off, so its position stays at the last one known. */
+export const selectConfirmedPositionSec = state =>
+  state.link === 'reconnecting' ? state.positionSec : selectPositionSec(state);
 
 /**
  * @param {MachineState} state
