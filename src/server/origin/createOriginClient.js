@@ -5,7 +5,7 @@ import {DeliveryError} from '../DeliveryError.js';
 import {createRequestHeaders} from './createRequestHeaders.js';
 import {readBody} from './readBody.js';
 
-const MAX_REDIRECT_COUNT = 10;
+const MAX_REDIRECT_COUNT = 8;
 const DOWNLOAD_TIMEOUT_MS = 15_000;
 const MAX_PLAYLIST_BYTES = 8 * 1024 * 1024;
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
