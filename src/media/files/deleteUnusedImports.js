@@ -9,16 +9,19 @@
  */
 export async function deleteUnusedImports({files, storage, casting}) {
   const importedUris = await files.listImportedFiles();
-  const {state} = casting.session.store.getState();
-  // An unreadable record, or a TV that is being rejoined, may use any of the files.
-  if (storage.store.getState().unreadableNames.length > 0 || state !== 'idle') {
+  // An unreadable record may refer to any of the files.
+  const {unreadableNames} = storage.store.getState();
+  if (importedUris.length === 0 || unreadableNames.length > 0) {
     return;
   }
+  // The item of a session that is being rejoined is not in any store yet.
+  const lastSession = await storage.readRecord('castSession');
   const usedItems = [
+    lastSession?.item,
     ...casting.queue.listAllItems(),
     ...casting.resumePoints.store.getState().points.map(point => point.item),
   ];
-  const usedUris = new Set(usedItems.map(({uri}) => uri));
+  const usedUris = new Set(usedItems.map(item => item?.uri));
   const unusedUris = importedUris.filter(uri => !usedUris.has(uri));
   await Promise.all(unusedUris.map(uri => files.deleteFile(uri)));
 }

@@ -36,9 +36,16 @@ function AlbumSummary({album, tracks}) {
       <AppText variant="headline" role="heading" style={styles.centered}>
         {album.title}
       </AppText>
-      <AppText color="textSecondary" style={styles.centered}>
+      {Boolean(album.artist) && (
+        <AppText variant="bodyBold" numberOfLines={2} style={styles.centered}>
+          {album.artist}
+        </AppText>
+      )}
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        style={styles.centered}>
         {joinDetails(
-          album.artist,
           formatCount(album.trackCount, 'track'),
           totalSec > 0 && formatDuration(totalSec),
         )}

@@ -9,7 +9,7 @@ const WORDING_BY_KIND = {
     icon: 'film-outline',
     noun: 'videos',
     invitation: 'Watch your videos on the TV',
-    emptyMessage: 'Videos that you record or download appear here.',
+    emptyMessage: 'Record or download a video and it will appear here.',
   },
   photo: {
     icon: 'images-outline',
@@ -55,7 +55,7 @@ export function LibraryEmptyState({kind, permission}) {
     denied: {
       icon: 'lock-closed-outline',
       title: `No access to your ${noun}`,
-      message: `Beamlet needs your permission to list the ${noun} on this phone. You can allow it in Settings.`,
+      message: `Allow access in your phone's settings to see your ${noun} here.`,
       actions: [
         {label: 'Open settings', onPress: () => platform.system.openSettings()},
         openFile,

@@ -81,16 +81,16 @@ function MusicToolbar({showsAlbums, onShowAlbums}) {
 export function MusicSection() {
   const {library, music} = useServices().media;
   const [showsAlbums, setShowsAlbums] = useState(false);
-  const hasTracks = useStore(
+  const hasToolbar = useStore(
     library.tracks.store,
-    state => state.items.length > 0,
+    ({items, status}) => items.length > 0 || status === 'loading',
   );
   return (
     <>
-      {hasTracks && (
+      {hasToolbar && (
         <MusicToolbar showsAlbums={showsAlbums} onShowAlbums={setShowsAlbums} />
       )}
-      {showsAlbums && hasTracks ? (
+      {showsAlbums && hasToolbar ? (
         <LibraryList
           key="albums"
           kind="audio"

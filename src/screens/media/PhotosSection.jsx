@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
+import {useStore} from 'zustand';
 import {Artwork} from '../../components/Artwork.jsx';
 import {Badge} from '../../components/Badge.jsx';
 import {SectionHeader} from '../../components/SectionHeader.jsx';
@@ -41,13 +42,11 @@ function PhotoTile({photo, onPress}) {
 export function PhotosSection() {
   const {library, photoViewer} = useServices().media;
   const navigation = useNavigation();
+  const photos = useStore(library.photos.store, state => state.items);
 
   function openPhoto(index) {
-    const {items} = library.photos.store.getState();
-    if (items.length > 0) {
-      photoViewer.openPhotos(items, index, library.photos);
-      navigation.navigate('PhotoViewer');
-    }
+    photoViewer.openPhotos(photos, index, library.photos);
+    navigation.navigate('PhotoViewer');
   }
 
   function startSlideshow() {
@@ -63,7 +62,12 @@ export function PhotosSection() {
       itemsHeader={
         <SectionHeader
           title="On this phone"
-          action={{label: 'Slideshow', icon: 'play', onPress: startSlideshow}}
+          action={{
+            label: 'Slideshow',
+            icon: 'play',
+            disabled: photos.length === 0,
+            onPress: startSlideshow,
+          }}
         />
       }
       renderItem={(photo, index) => (
