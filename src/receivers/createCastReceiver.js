@@ -1,5 +1,6 @@
 import {createEmitter} from '../utils/createEmitter.js';
 import {discoverReceivers} from './discoverReceivers.js';
+import {createDlna} from './dlna/createDlna.js';
 import {createGoogleCast} from './google-cast/createGoogleCast.js';
 import {ReceiverError} from './ReceiverError.js';
 import {hasActiveMedia} from './receiverStatus.js';
@@ -50,7 +51,10 @@ export function createCastReceiver({timeouts, ports, ...platform}) {
     timeouts: {...DEFAULT_TIMEOUTS, ...timeouts},
     ports: {...DEFAULT_PORTS, ...ports},
   };
-  const protocols = {googleCast: createGoogleCast(dependencies)};
+  const protocols = {
+    googleCast: createGoogleCast(dependencies),
+    dlna: createDlna(dependencies),
+  };
   const statusEmitter = createEmitter();
   const disconnectEmitter = createEmitter();
   const knownReceiversById = new Map();

@@ -12,6 +12,8 @@ export const DEFAULT_TIMEOUTS = {
   dlnaPollIntervalMs: 1000,
   /** The poll interval while a DLNA TV is changing state. */
   dlnaTransitionPollIntervalMs: 250,
+  /** For a DLNA action whose answer a status can do without. */
+  dlnaOptionalActionMs: 2000,
   ssdpSearchIntervalMs: 3000,
 };
 

@@ -64,6 +64,13 @@ export class CastChannel {
     this.connectTo(PLATFORM_ID);
   }
 
+  /** Throws the error that closed the channel, if any. */
+  assertOpen() {
+    if (this.#closeError) {
+      throw this.#closeError;
+    }
+  }
+
   /** Opens the virtual connection that must precede messages to `destinationId`. */
   connectTo(destinationId) {
     this.#send(destinationId, NAMESPACES.connection, {type: 'CONNECT'});
@@ -137,9 +144,7 @@ export class CastChannel {
 
   // Messages of one tick share one write, so none waits for a TCP acknowledgement.
   #send(destinationId, namespace, payload) {
-    if (this.#closeError) {
-      throw this.#closeError;
-    }
+    this.assertOpen();
     const message = {sourceId: SENDER_ID, destinationId, namespace, payload};
     const frame = encodeFrame(message);
     if (this.#unsentBytes) {

@@ -111,7 +111,10 @@ export class CastMediaController {
       if (isLoadReply) {
         this.#failLoad(load, this.#createLoadError(payload.type));
       }
-    } else if (payload.type === 'MEDIA_STATUS') {
+    } else if (
+      payload.type === 'MEDIA_STATUS' &&
+      Array.isArray(payload.status)
+    ) {
       this.#handleStatus(toObjectList(payload.status), isLoadReply);
     }
   }

@@ -151,6 +151,8 @@ export class CastSession {
     } else if (!isJoinOnly) {
       this.#attachToApp(await this.#launchApp(onApprovalRequired));
     }
+    // The chunk that held the last reply may also have ended the connection.
+    this.#channel.assertOpen();
   }
 
   async #launchApp(onApprovalRequired) {
@@ -234,6 +236,7 @@ export class CastSession {
   }
 
   #end(reason) {
+    this.#channel.close(new ReceiverError('unreachable', `Ended: ${reason}`));
     this.close();
     this.#onDisconnect(reason);
   }

@@ -1,8 +1,13 @@
 import {randomUUID} from 'node:crypto';
+import dgram from 'node:dgram';
 import {once} from 'node:events';
 import http from 'node:http';
 import tls from 'node:tls';
 import {generate as generateCertificate} from 'selfsigned';
+import {
+  NAMESPACES,
+  PLATFORM_ID,
+} from '../../../src/receivers/google-cast/castProtocol.js';
 import {parseCastService} from '../../../src/receivers/google-cast/createGoogleCast.js';
 import {createServiceDirectory} from '../createServiceDirectory.js';
 import {ChromiumPlayer, PLAYER_PAGE_HTML} from './ChromiumPlayer.js';
@@ -127,6 +132,8 @@ function createControls(device) {
       Object.assign(device.volume, changes);
       device.broadcastReceiverStatus();
     },
+    sendPing: () =>
+      device.broadcast(PLATFORM_ID, NAMESPACES.heartbeat, {type: 'PING'}),
     sendMediaPayload: payload => device.broadcastMedia(payload),
     sendBytes: bytes => device.sockets.forEach(socket => socket.write(bytes)),
   };
@@ -160,7 +167,11 @@ export async function startTestReceiver({
     {name: friendlyName, uuid, isAudioOnly},
     host,
   );
+  // Receives, and ignores, the SSDP search of `findByAddress`.
+  const ssdpSocket = dgram.createSocket('udp4');
+  await once(ssdpSocket.bind(0, host), 'listening');
   const ports = {
+    ssdp: ssdpSocket.address().port,
     cast: castServer.address().port,
     castSetup: setupServer.address().port,
   };
@@ -207,6 +218,10 @@ export async function startTestReceiver({
     ...createControls(device),
     /** Idempotent. */
     async close() {
+      if (!castServer.listening) {
+        return;
+      }
+      ssdpSocket.close();
       serviceDiscovery.withdraw(service.name);
       device.faults.isSilent = true;
       device.mediaSession?.end('CANCELLED');
