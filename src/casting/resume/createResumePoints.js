@@ -1,7 +1,12 @@
 import {createStore} from 'zustand/vanilla';
 import {persistStore} from '../../storage/persistStore.js';
 import {createId} from '../../utils/createId.js';
-import {isActive, selectConfirmedPositionSec} from '../session/sessionState.js';
+import {isLongOutage} from '../session/outage.js';
+import {
+  isActive,
+  selectConfirmedPositionSec,
+  selectPositionSec,
+} from '../session/sessionState.js';
 import {getItemKey} from './itemKey.js';
 
 export const MAX_RESUME_POINT_COUNT = 100;
@@ -55,17 +60,16 @@ export function createResumePoints({
     store.setState({points});
   }
 
-  function savePoint(state) {
-    if (!isResumable(state)) {
+  function savePoint(state, positionSec = selectConfirmedPositionSec(state)) {
+    if (!isResumable(state) || positionSec < MIN_POSITION_SEC) {
       return;
     }
     const {item, durationSec, selection} = state;
-    const positionSec = selectConfirmedPositionSec(state);
-    savedPositionSec = positionSec;
     const itemKey = getItemKey(item);
+    savedPositionSec = positionSec;
     if (isFinished(positionSec, durationSec)) {
       deletePoint(itemKey);
-    } else if (positionSec >= MIN_POSITION_SEC) {
+    } else {
       insertPoint({
         itemKey,
         item,
@@ -77,10 +81,12 @@ export function createResumePoints({
     }
   }
 
+  /** Assumes that the TV plays on through a brief outage; closing the session corrects that. */
   function saveIfMoved(state) {
-    const positionSec = selectConfirmedPositionSec(state);
-    if (Math.abs(positionSec - savedPositionSec) >= SAVE_DISTANCE_SEC) {
-      savePoint(state);
+    const positionSec = selectPositionSec(state);
+    const distanceSec = Math.abs(positionSec - savedPositionSec);
+    if (distanceSec >= SAVE_DISTANCE_SEC && !isLongOutage(state)) {
+      savePoint(state, positionSec);
     }
   }
 

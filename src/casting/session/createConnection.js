@@ -28,22 +28,45 @@ export function createConnection({
     return () => machine.getState().connectionNumber === connectionNumber;
   }
 
+  /** Repeats `attempt` while the TV is unreachable, and rejects with its last error. */
+  async function retryConnect(attempt, isCurrent) {
+    const deadlineMs = Date.now() + RECONNECT_TIMEOUT_MS;
+    for (;;) {
+      try {
+        return await attempt();
+      } catch (error) {
+        if (error.code === 'notPlaying' || Date.now() >= deadlineMs) {
+          throw error;
+        }
+        await timers.wait(RECONNECT_INTERVAL_MS);
+        if (!isCurrent()) {
+          throw error;
+        }
+      }
+    }
+  }
+
+  /** A rejoin launches nothing, and waits for Wi-Fi that is still coming up. */
   async function open(receiver, {isRejoin = false} = {}) {
     machine.dispatch('connectStarted', {receiver, isRejoin});
     const isCurrent = captureConnection();
-    try {
-      if (pendingStop) {
-        await pendingStop;
-      }
-      if (!isCurrent()) {
-        return;
-      }
-      const status = await castReceiver.connect(receiver.id, {
+    const connect = () =>
+      castReceiver.connect(receiver.id, {
         receiver,
         isJoinOnly: isRejoin,
         onApprovalRequired: () =>
           isCurrent() && machine.dispatch('approvalRequested'),
       });
+    if (pendingStop) {
+      await pendingStop;
+    }
+    if (!isCurrent()) {
+      return;
+    }
+    try {
+      const status = await (isRejoin
+        ? retryConnect(connect, isCurrent)
+        : connect());
       if (isCurrent()) {
         machine.dispatch('connected', {receiver, status});
       }
@@ -86,7 +109,7 @@ export function createConnection({
     await Promise.allSettled([pendingStop, delivery.endSession()]);
   }
 
-  /** Resolves to null when the TV answers but the session is not worth restoring. */
+  /** Rejects with `notPlaying` when the TV answers but the session is not worth restoring. */
   async function joinAgain(isCurrent) {
     const {receiver} = machine.getState();
     try {
@@ -95,12 +118,14 @@ export function createConnection({
         isJoinOnly: true,
       });
     } catch (error) {
-      if (error.code !== 'notPlaying' || !isCurrent()) {
+      const shouldLaunch =
+        error.code === 'notPlaying' &&
+        isCurrent() &&
+        explainIdleReceiver(machine.getState()) !== 'unknown';
+      if (!shouldLaunch) {
         throw error;
       }
-      return explainIdleReceiver(machine.getState()) === 'unknown'
-        ? null
-        : castReceiver.connect(receiver.id, {receiver});
+      return castReceiver.connect(receiver.id, {receiver});
     }
   }
 
@@ -111,22 +136,15 @@ export function createConnection({
     }
     machine.dispatch('connectionLost', {lostAtMs: clock.getLastAwakeMs()});
     const isCurrent = captureConnection();
-    const deadlineMs = Date.now() + RECONNECT_TIMEOUT_MS;
-    while (isCurrent() && Date.now() < deadlineMs) {
-      try {
-        const status = await joinAgain(isCurrent);
-        if (isCurrent() && status) {
-          machine.dispatch('reconnected', {status});
-        } else if (isCurrent()) {
-          await close('playbackGone');
-        }
-        return;
-      } catch {
-        await timers.wait(RECONNECT_INTERVAL_MS);
+    try {
+      const status = await retryConnect(() => joinAgain(isCurrent), isCurrent);
+      if (isCurrent()) {
+        machine.dispatch('reconnected', {status});
       }
-    }
-    if (isCurrent()) {
-      await close('connectionLost');
+    } catch ({code}) {
+      if (isCurrent()) {
+        await close(code === 'notPlaying' ? 'playbackGone' : 'connectionLost');
+      }
     }
   }
 

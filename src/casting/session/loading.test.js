@@ -1,4 +1,3 @@
-import {createFakeReceiver} from '../../../dev/fakes/fakeReceiver.js';
 import {
   advanceSec,
   createVideo,
@@ -15,18 +14,6 @@ const createPhoto = title =>
 
 function failEveryLoad(app, code) {
   jest.spyOn(app.tv, 'load').mockRejectedValue({code});
-}
-
-/** Feeds the session a status as if the TV had sent it. */
-async function startWithStatusControl() {
-  const tv = createFakeReceiver({delayMs: 100});
-  const onStatus = jest.spyOn(tv, 'onStatus');
-  const app = await startFakeCasting({tv});
-  const [[listener]] = onStatus.mock.calls;
-  return {
-    app,
-    sendStatus: changes => listener({...tv.getStatus(), ...changes}),
-  };
 }
 
 test('the load leaves without waiting for a timer or for storage', async () => {
@@ -65,11 +52,11 @@ test('the reply to a load after Stop casting changes nothing', async () => {
 });
 
 test("a late 'ended' status of the previous item does not end the current one", async () => {
-  const {app, sendStatus} = await startWithStatusControl();
+  const app = await startFakeCasting();
   await app.cast(createVideo('first'));
   const {media} = app.tv.getStatus();
   await app.cast(createVideo('second'));
-  sendStatus({state: 'ended', media});
+  app.sendStatus({state: 'ended', media});
   expect(app.getSession().state).toBe('playing');
 });
 
@@ -152,9 +139,9 @@ describe('failures', () => {
   });
 
   test('an error during playback continues through the phone at the position', async () => {
-    const {app, sendStatus} = await startWithStatusControl();
+    const app = await startFakeCasting();
     await app.cast(createVideo('film'), {startSec: 200});
-    sendStatus({state: 'error', errorCode: 'mediaNetworkError'});
+    app.sendStatus({state: 'error', errorCode: 'mediaNetworkError'});
     await waitForReplies();
     expect(app.getSession()).toMatchObject({
       state: 'playing',
@@ -164,20 +151,20 @@ describe('failures', () => {
   });
 
   test('a second error soon after the first fails the item', async () => {
-    const {app, sendStatus} = await startWithStatusControl();
+    const app = await startFakeCasting();
     await app.cast(createVideo('film'));
-    sendStatus({state: 'error', errorCode: 'mediaNetworkError'});
+    app.sendStatus({state: 'error', errorCode: 'mediaNetworkError'});
     await waitForReplies();
-    sendStatus({state: 'error', errorCode: 'mediaNetworkError'});
+    app.sendStatus({state: 'error', errorCode: 'mediaNetworkError'});
     expect(app.getSession().state).toBe('error');
   });
 
   test('a TV that buffers for 45 s gets the item again', async () => {
-    const {app, sendStatus} = await startWithStatusControl();
+    const app = await startFakeCasting();
     await app.cast(createVideo('film'));
     app.tv.pause();
     await waitForReplies();
-    sendStatus({state: 'buffering'});
+    app.sendStatus({state: 'buffering'});
     await advanceSec(46);
     expect(app.getSession()).toMatchObject({
       state: 'playing',

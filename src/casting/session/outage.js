@@ -5,6 +5,9 @@ import {isActive, isServedByPhone, selectPositionSec} from './sessionState.js';
 const MAX_BRIEF_OUTAGE_MS = 60_000;
 const END_TOLERANCE_SEC = 2;
 
+export const isLongOutage = ({lostAtMs}) =>
+  lostAtMs !== null && Date.now() - lostAtMs > MAX_BRIEF_OUTAGE_MS;
+
 function hasPlayedEverything(state, nowMs) {
   const durationsSec = [
     state.durationSec,
@@ -32,7 +35,7 @@ export function explainIdleReceiver(state) {
   if (state.loadRequestId !== null) {
     return 'expected';
   }
-  if (nowMs - state.lostAtMs > MAX_BRIEF_OUTAGE_MS) {
+  if (isLongOutage(state)) {
     return 'unknown';
   }
   if (!isActive(state)) {

@@ -83,6 +83,7 @@ export async function startFakeCasting({
 } = {}) {
   tv.setReceivers([TV, BEDROOM_TV, SPEAKER]);
   tv.setCapabilities(capabilities);
+  const onStatus = jest.spyOn(tv, 'onStatus');
   const itemLock = createFakeItemLock();
   const platform = {
     ...createFakeDevice(),
@@ -105,6 +106,9 @@ export async function startFakeCasting({
     getTvTitle: () => tv.getLoadedMedia()?.options.title ?? null,
     getTvQueueTitles: () =>
       tv.getUpcomingItems().map(({options}) => options.title),
+    /** Delivers the TV's status with `changes`, as if the TV had sent it. */
+    sendStatus: changes =>
+      onStatus.mock.lastCall[0]({...tv.getStatus(), ...changes}),
     getLastNotice: () => app.shownNotices.at(-1),
 
     async connect(receiver = TV) {
