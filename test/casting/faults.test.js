@@ -1,4 +1,5 @@
 import {FakePlayer} from '../../dev/fakes/fakePlayer.js';
+import {getPositionSec} from '../../src/receivers/position.js';
 import {createFaultyReceiver} from '../support/casting/createFaultyReceiver.js';
 import {
   advanceSec,
@@ -25,28 +26,29 @@ function createRandom(seed) {
   };
 }
 
-/** Records on the TV's side, connected or not, which items it played to their end. */
-function recordFinishedTitles() {
+/** Records on the TV's side, connected or not, which items it finished and which it sought in. */
+function recordPlayer() {
   const finishedTitles = [];
-  const {update} = FakePlayer.prototype;
-  const spy = jest
-    .spyOn(FakePlayer.prototype, 'update')
-    .mockImplementation(function (changes) {
-      const {state, media, durationSec, positionSec, measuredAtMs, rate} =
-        this.status;
-      const playedSec =
-        positionSec + ((Date.now() - measuredAtMs) / 1000) * rate;
+  const soughtTitles = new Set();
+  const {update, seek} = FakePlayer.prototype;
+  Object.assign(FakePlayer.prototype, {
+    update(changes) {
+      const {state, media} = this.status;
+      const isAtEnd = getPositionSec(this.status) > DURATION_SEC - 0.01;
       const isLeavingItem = ['ended', 'loading'].includes(changes.state);
-      if (
-        isLeavingItem &&
-        state === 'playing' &&
-        playedSec >= durationSec - 0.01
-      ) {
+      if (isLeavingItem && state === 'playing' && isAtEnd) {
         finishedTitles.push(media.title);
       }
       update.call(this, changes);
-    });
-  return {finishedTitles, stopRecording: () => spy.mockRestore()};
+    },
+    seek(positionSec) {
+      soughtTitles.add(this.status.media.title);
+      seek.call(this, positionSec);
+    },
+  });
+  const stopRecording = () =>
+    Object.assign(FakePlayer.prototype, {update, seek});
+  return {finishedTitles, soughtTitles, stopRecording};
 }
 
 function expectResumePointToBeRecent(app) {
@@ -61,7 +63,7 @@ function expectResumePointToBeRecent(app) {
   }
 }
 
-function createActions({app, getRandom, leftTitles}) {
+function createActions({app, getRandom, leftTitles, aimedTitles}) {
   const pick = values => values[Math.floor(getRandom() * values.length)];
   const tapRepeatedly = tap => async () => {
     for (let tapCount = pick([1, 1, 3, 5]); tapCount > 0; tapCount -= 1) {
@@ -69,7 +71,14 @@ function createActions({app, getRandom, leftTitles}) {
       await advanceSec(getRandom() * 0.1);
     }
   };
-  const seekNearEnd = () => app.session.seek(DURATION_SEC - getRandom() * 3);
+  function tapSeek(seek, valueSec) {
+    aimedTitles.add(app.getSession().item?.title);
+    seek(valueSec);
+  }
+  const seekNearEnd = () =>
+    tapSeek(app.session.seek, DURATION_SEC - getRandom() * 15);
+  const seekToLastSeconds = () =>
+    tapSeek(app.session.seek, DURATION_SEC - getRandom() * 3);
   function tapNext() {
     const {item, hasNext} = app.getSession();
     if (item && hasNext) {
@@ -84,10 +93,10 @@ function createActions({app, getRandom, leftTitles}) {
 
   return {
     seekNearEnd,
-    seekNearEndAgain: seekNearEnd,
+    seekToLastSeconds,
     tapNext,
     restartApp,
-    skip: tapRepeatedly(() => app.session.skip(pick([10, 10, -10]))),
+    skip: tapRepeatedly(() => tapSeek(app.session.skip, pick([10, 10, -10]))),
     togglePause: tapRepeatedly(() =>
       pick([app.session.play, app.session.play, app.session.pause])(),
     ),
@@ -136,14 +145,17 @@ async function playRemainingItems(app) {
 async function runSequence(seed, trace) {
   const getRandom = createRandom(seed);
   const tv = createFaultyReceiver(getRandom);
-  const {finishedTitles, stopRecording} = recordFinishedTitles();
+  const {finishedTitles, soughtTitles, stopRecording} = recordPlayer();
   const app = await startFakeCasting({
     tv,
     isConnected: false,
     capabilities: {queue: getRandom() < 0.75},
   });
   const leftTitles = new Set();
-  const actions = Object.entries(createActions({app, getRandom, leftTitles}));
+  const aimedTitles = new Set();
+  const actions = Object.entries(
+    createActions({app, getRandom, leftTitles, aimedTitles}),
+  );
   try {
     await app.castAll(
       TITLES.map(title =>
@@ -163,6 +175,9 @@ async function runSequence(seed, trace) {
     tv.stopFaults();
     await advanceSec(RECOVERY_SEC);
     expectPhoneToMatchTv(app);
+    expect([...soughtTitles].filter(title => !aimedTitles.has(title))).toEqual(
+      [],
+    );
     await playRemainingItems(app);
 
     const skippedTitles = TITLES.filter(

@@ -137,6 +137,23 @@ test('a seek that is still waiting does not reach the next item', async () => {
   expect(app.tv.getStatus().positionSec).toBeLessThan(1);
 });
 
+test('+10 s taps past the end do not also skip the next item', async () => {
+  const app = await startPlaying();
+  app.queue.addItems([createVideo('next')]);
+  app.session.seek(595);
+  await waitForReplies();
+  for (let tapCount = 0; tapCount < 3; tapCount += 1) {
+    app.session.skip(10);
+    await advanceSec(0.03);
+  }
+  await waitForReplies();
+  expect(app.tv.getStatus()).toMatchObject({
+    state: 'playing',
+    media: {title: 'next'},
+  });
+  expect(app.tv.getStatus().positionSec).toBeLessThan(1);
+});
+
 test('a joined stream seeks by loading again from the segment', async () => {
   const app = await startPlaying({query: 'mode=joined'});
   app.session.seek(302);

@@ -1,6 +1,11 @@
 import {clamp} from '../../utils/clamp.js';
 import {coalesceRuns} from '../coalesceRuns.js';
-import {hasSession, isControllable, selectPositionSec} from './sessionState.js';
+import {
+  hasSession,
+  isAboutToEnd,
+  isControllable,
+  selectPositionSec,
+} from './sessionState.js';
 
 // How long after its reply a TV may still report the value from before a command.
 const HOLD_MS = 2500;
@@ -83,9 +88,12 @@ export function createControls({
   }
 
   function seek(positionSec) {
-    if (isSeekable() && Number.isFinite(positionSec)) {
-      const maxSec = machine.getState().durationSec ?? Infinity;
-      changePosition(clamp(positionSec, 0, maxSec));
+    const state = machine.getState();
+    // A TV that advances by itself would apply the seek to the next item.
+    const mayHaveAdvanced =
+      isAboutToEnd(state) && state.sentUpcoming.length > 0;
+    if (isSeekable() && !mayHaveAdvanced && Number.isFinite(positionSec)) {
+      changePosition(clamp(positionSec, 0, state.durationSec ?? Infinity));
     }
   }
 

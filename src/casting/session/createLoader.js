@@ -2,7 +2,12 @@ import {createId} from '../../utils/createId.js';
 import {createPlaybackError} from '../errorMessages.js';
 import {createSubtitleForLoad} from '../tracks/subtitleSource.js';
 import {createCustomData, createLoad} from './loadIdentity.js';
-import {hasSession, isActive, isServedByPhone} from './sessionState.js';
+import {
+  hasSession,
+  isAboutToEnd,
+  isActive,
+  isServedByPhone,
+} from './sessionState.js';
 
 // A load that played this long before failing gets another retry.
 const RETRY_RENEWAL_MS = 30_000;
@@ -149,11 +154,19 @@ export function createLoader({
     });
   }
 
+  /** Continues media that the TV can no longer fetch, unless nothing of it is left. */
+  async function continueItem({isRelayForced}) {
+    const state = machine.getState();
+    if (isAboutToEnd(state) && state.link === 'open') {
+      machine.dispatch('itemEnded');
+    } else {
+      await startLoad('reloadRequested', null, {isRelayForced});
+    }
+  }
+
   /** Replaces media whose URLs on the phone no longer work. */
   const republishItem = () =>
-    startLoad('reloadRequested', null, {
-      isRelayForced: machine.getState().load.isRetry,
-    });
+    continueItem({isRelayForced: machine.getState().load.isRetry});
 
   const unsubscribers = [
     machine.subscribe(({event}) => {
@@ -196,7 +209,7 @@ export function createLoader({
       if (load.isRetry && Date.now() - loadedAtMs < RETRY_RENEWAL_MS) {
         failItem(getFailureCode(errorCode, publishedLoads.at(-1)));
       } else {
-        await startLoad('reloadRequested', null, {isRelayForced: true});
+        await continueItem({isRelayForced: true});
       }
     },
 

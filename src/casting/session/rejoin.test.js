@@ -46,6 +46,15 @@ describe('after a restart', () => {
     expect(app.tv.getLoadedMedia().options.startSec).toBeCloseTo(205.5, 0);
   });
 
+  test('the app rejoins once the TV can be reached', async () => {
+    const app = await startFakeCasting();
+    await app.cast(createVideo('film'));
+    app.tv.failNextConnect();
+    await app.restartApp();
+    await advanceSec(2);
+    expect(app.getSession().state).toBe('playing');
+  });
+
   test('a TV that has finished is left alone, without a notice', async () => {
     const app = await startFakeCasting();
     await app.cast(createVideo('film'));

@@ -138,6 +138,12 @@ export function selectPositionSec(state, nowMs = Date.now()) {
   );
 }
 
+/** Whether the TV is playing the last second of the item, or has already left it. */
+export const isAboutToEnd = state =>
+  state.phase === 'playing' &&
+  state.durationSec !== null &&
+  state.durationSec - selectPositionSec(state) < 1;
+
 /** A lost TV may be off, so its position stays at the last one known. */
 export const selectConfirmedPositionSec = state =>
   state.link === 'reconnecting' ? state.positionSec : selectPositionSec(state);
