@@ -42,6 +42,8 @@ export async function fetchText(fetch, url, {timeoutMs, signal, ...init}) {
   async function sendRequest() {
     const response = await fetch(url, {
       ...init,
+      // libupnp closes each connection without saying so, which breaks a reused one.
+      headers: {...init.headers, Connection: 'close'},
       credentials: 'omit',
       signal: controller.signal,
     });

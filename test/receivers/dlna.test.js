@@ -102,6 +102,11 @@ describe('load', () => {
     expect(tv.getTransportState()).toBe('PLAYING');
   });
 
+  test('one reset connection does not fail the load', async () => {
+    tv.resetConnectionOn('SetAVTransportURI');
+    expect(await getErrorCode(harness.load())).toBeNull();
+  });
+
   test('a TV that cannot seek plays from the start', async () => {
     tv.failAction('Seek', 710);
     await harness.load({startSec: 20});
@@ -193,6 +198,12 @@ describe('connection', () => {
     await jest.advanceTimersByTimeAsync(10_000);
     jest.useRealTimers();
     expect(await errorCode).toBe('timeout');
+  });
+
+  test('PLAYING without progress times the load out', async () => {
+    await connectToRenderer({timeouts: {acceptMs: 1500, completeMs: 2000}});
+    tv.reportFalsePlayback();
+    expect(await getErrorCode(harness.load())).toBe('timeout');
   });
 
   test('a stored TV is found again after it changes port', async () => {

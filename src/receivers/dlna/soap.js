@@ -91,15 +91,20 @@ export async function invokeAction(
   fetch,
   {service, action, args = {}, ...options},
 ) {
-  const {isOk, text} = await fetchText(fetch, service.controlUrl, {
-    ...options,
-    method: 'POST',
-    headers: {
-      'Content-Type': 'text/xml; charset="utf-8"',
-      SOAPACTION: `"${service.type}#${action}"`,
-    },
-    body: createEnvelope(service.type, action, args),
-  });
+  const sendRequest = () =>
+    fetchText(fetch, service.controlUrl, {
+      ...options,
+      method: 'POST',
+      headers: {
+        'Content-Type': 'text/xml; charset="utf-8"',
+        SOAPACTION: `"${service.type}#${action}"`,
+      },
+      body: createEnvelope(service.type, action, args),
+    });
+  // Every action used is idempotent, so one reset connection is retried.
+  const {isOk, text} = await sendRequest().catch(error =>
+    error.code === 'unreachable' ? sendRequest() : Promise.reject(error),
+  );
   const body = parseXml(text).Envelope?.Body;
   if (!isOk || body?.Fault) {
     const errorCode = getText(body?.Fault?.detail?.UPnPError?.errorCode);

@@ -170,7 +170,7 @@ export class MediaSession {
       tracks: [...(item.media.tracks ?? []), ...streamTracks],
     };
     await this.#device.player.update({
-      positionSec: item.startTime,
+      ...(item.startTime !== undefined && {positionSec: item.startTime}),
       rate: this.playbackRate,
       durationSec,
     });

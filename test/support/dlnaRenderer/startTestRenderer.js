@@ -134,11 +134,20 @@ export async function startTestRenderer({
   const transport = new TestTransport(contentTypes);
   const volume = {level: 50, muted: false};
   const services = createServices(transport, volume, contentTypes);
-  const faults = {isOffline: false, stalledActions: [], codesByAction: {}};
+  const faults = {
+    isOffline: false,
+    resetAction: null,
+    stalledActions: [],
+    codesByAction: {},
+  };
   const actions = [];
 
   const server = http.createServer((request, response) => {
-    if (faults.isOffline) {
+    if (
+      faults.isOffline ||
+      request.headers.soapaction?.includes(`#${faults.resetAction}"`)
+    ) {
+      faults.resetAction = null;
       request.socket.destroy();
     } else if (request.method === 'POST') {
       answerAction({services, faults, actions}, request, response);
@@ -192,6 +201,14 @@ export async function startTestRenderer({
     failAction: (action, ...codes) => (faults.codesByAction[action] = codes),
     /** Leaves every call of these actions unanswered. */
     stallActions: (...names) => (faults.stalledActions = names),
+    /** Closes the connection of the next call of `action` without an answer. */
+    resetConnectionOn: action => (faults.resetAction = action),
+    /** Play then reports PLAYING at 0:00:00 and fetches nothing, as some renderers do for a dead link. */
+    reportFalsePlayback() {
+      transport.Play = () => {
+        transport.state = 'PLAYING';
+      };
+    },
     ignoreNextPlay: () => (transport.ignoredPlayCount += 1),
     setOffline: isOffline => (faults.isOffline = isOffline),
     async restartOnNewPort() {
