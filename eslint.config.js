@@ -5,7 +5,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
-const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**/*.{js,jsx}'];
+const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**/*.{js,jsx,cjs}'];
 
 const toSourcePaths = names => names.map(name => `./src/${name}`);
 const INTERFACE = toSourcePaths([

@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '@exodus/bytes',
   '@expo',
   '@gorhom',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
@@ -48,7 +49,7 @@ const createPhoneProject = platformName => ({
   ...commonOptions,
   displayName: platformName,
   preset: `jest-expo/${platformName}`,
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: '<rootDir>/test/support/resolvePhoneModule.cjs',
   testMatch: ['**/*.test.jsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: [

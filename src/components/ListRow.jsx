@@ -16,6 +16,7 @@ import {Touchable} from './Touchable.jsx';
  * @param {string} [props.icon] Shown before the text.
  * @param {import('react').ReactNode} [props.leading] Shown before the text.
  * @param {string} [props.trailingIcon] Shown after the text, as part of the row.
+ * @param {import('react').ReactNode} [props.accessory] Shown after the text, as part of the row.
  * @param {import('react').ReactNode} [props.trailing] Controls with their own touch targets.
  * @param {import('react').ReactNode} [props.children] Shown under the subtitle.
  * @param {() => void} [props.onPress]
@@ -29,6 +30,7 @@ export function ListRow({
   icon,
   leading,
   trailingIcon,
+  accessory,
   trailing,
   children,
   style,
@@ -61,6 +63,7 @@ export function ListRow({
         {trailingIcon && (
           <Icon name={trailingIcon} size={18} color="textSecondary" />
         )}
+        {accessory}
       </Container>
       {trailing}
     </View>

@@ -36,7 +36,7 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {width} = useWindowDimensions();
-  const {isClosing, close, remove} = useCurrentSheet();
+  const {isClosing, isCovered, close, remove} = useCurrentSheet();
   const bottomSheetRef = useRef(null);
   const canDrag = !onCloseRequest;
 
@@ -67,7 +67,7 @@ export function Sheet({
           animationConfigs={ANIMATION_CONFIG}
           backdropComponent={canDrag ? ClosingBackdrop : StaticBackdrop}
           backgroundStyle={styles.background}
-          containerStyle={styles.container}
+          containerStyle={isCovered && styles.covered}
           enableContentPanningGesture={canDrag && !hasSliders}
           enablePanDownToClose={canDrag}
           handleIndicatorStyle={styles.handle}
@@ -125,7 +125,7 @@ function StaticBackdrop(props) {
 
 const useStyles = createThemedStyles(colors => ({
   fill: {flex: 1},
-  container: {overflow: 'hidden'},
+  covered: {opacity: 0},
   background: {
     borderRadius: 0,
     borderTopLeftRadius: radius.sheet,

@@ -1,38 +1,62 @@
-import {StyleSheet, Switch} from 'react-native';
-import {useTheme} from '../context/ThemeContext.jsx';
-import {space} from '../theme/tokens.js';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {createThemedStyles} from '../context/ThemeContext.jsx';
+import {radius} from '../theme/tokens.js';
 import {ListRow} from './ListRow.jsx';
 
+const THUMB_SIZE = 24;
+const THUMB_TRAVEL = 20;
+
+function ToggleIndicator({isOn}) {
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {duration: 150})},
+    ],
+  }));
+  return (
+    <View style={[styles.track, isOn && styles.onTrack]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
+
 /**
+ * A row that is one switch.
+ *
  * @param {object} props Other props go to `ListRow`.
  * @param {string} props.title
  * @param {boolean} props.value
  * @param {(value: boolean) => void} props.onChange
  */
 export function ToggleRow({title, value, onChange, ...props}) {
-  const {colors} = useTheme();
   return (
     <ListRow
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
       title={title}
       lineCount={0}
-      accessible={false}
-      role="none"
       onPress={() => onChange(!value)}
-      trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{false: colors.track, true: colors.accent}}
-          thumbColor={colors.onAccent}
-          style={styles.switch}
-        />
-      }
+      accessory={<ToggleIndicator isOn={value} />}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  switch: {marginHorizontal: space.md, alignSelf: 'center'},
-});
+const useStyles = createThemedStyles(colors => ({
+  track: {
+    padding: 3,
+    paddingRight: 3 + THUMB_TRAVEL,
+    borderRadius: radius.pill,
+    backgroundColor: colors.track,
+  },
+  onTrack: {backgroundColor: colors.accent},
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onAccent,
+    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.25)',
+  },
+}));

@@ -39,15 +39,24 @@ export function SheetProvider({children}) {
 
   return (
     <SheetStackContext value={sheetStack}>
-      <View style={styles.content} aria-hidden={topSheet !== undefined}>
+      {/* A flattened view would be re-parented whenever aria-hidden changes. */}
+      <View
+        collapsable={false}
+        style={styles.content}
+        aria-hidden={topSheet !== undefined}>
         {children}
       </View>
       {sheets.map(sheet => (
         <View
           key={sheet.id}
+          collapsable={false}
           aria-hidden={sheet !== topSheet}
           style={[StyleSheet.absoluteFill, sheet.isClosing && styles.closing]}>
-          <CurrentSheetContext value={sheet}>
+          <CurrentSheetContext
+            value={{
+              ...sheet,
+              isCovered: !sheet.isClosing && sheet !== topSheet,
+            }}>
             <ForcedScheme scheme={sheet.forcedScheme}>
               <sheet.Component {...sheet.props} close={sheet.close} />
             </ForcedScheme>
@@ -77,7 +86,7 @@ export function useSheets() {
   );
 }
 
-/** @returns {{isClosing: boolean, close: () => void, remove: () => void} | null} Null outside a sheet. */
+/** @returns {{isClosing: boolean, isCovered: boolean, close: () => void, remove: () => void} | null} Null outside a sheet. */
 export function useCurrentSheet() {
   return useContext(CurrentSheetContext);
 }

@@ -1,4 +1,8 @@
 // Stands in for the native side of the interface libraries.
+import {TextDecoder} from 'node:util';
+
+// With Node's Buffer present, @exodus/bytes expects Node's TextDecoder too.
+globalThis.TextDecoder = TextDecoder;
 
 jest.mock(
   'react-native-safe-area-context',
@@ -17,3 +21,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({x: 0, y: 0, width: 130, height: 80}),
   };
 });
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));

@@ -13,7 +13,7 @@ const HELP_BY_CAUSE = {
     "Allow Beamlet to use your local network in the phone's Settings, and check that the TV is on the same Wi-Fi.",
 };
 const DEFAULT_HELP =
-  'Check that your TV is on and uses the same Wi-Fi as this phone, not a guest network.';
+  'Is your TV on, and on the same Wi-Fi as this phone? Guest networks keep devices apart.';
 
 /**
  * What the picker shows besides its rows: the search, or why it found nothing.
@@ -31,7 +31,7 @@ export function DiscoveryStatus({hasReceivers}) {
         isCompact
         icon="wifi-outline"
         title="Connect to Wi-Fi"
-        message="Your phone and TV need to be on the same Wi-Fi. TVs appear here as soon as you connect."
+        message="Your phone and TV need to be on the same network. TVs appear here once you connect."
       />
     );
   }

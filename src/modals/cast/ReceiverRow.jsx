@@ -67,8 +67,8 @@ export function ReceiverRow({receiver, isLastUsed, onPress}) {
       subtitle={getSubtitle(receiver, rowState, isLastUsed)}
       subtitleColor={errorMessage ? 'errorText' : 'textSecondary'}
       lineCount={3}
-      disabled={isUnsuitable}
-      onPress={onPress}
+      titleColor={isUnsuitable ? 'textSecondary' : 'text'}
+      onPress={isUnsuitable ? undefined : onPress}
       style={[styles.row, isActive && styles.activeRow]}
       leading={
         <View style={[styles.circle, isActive && styles.activeCircle]}>
@@ -79,7 +79,9 @@ export function ReceiverRow({receiver, isLastUsed, onPress}) {
         </View>
       }
       trailingIcon={isConnecting || isUnsuitable ? undefined : settledIcon}
-      trailing={isConnecting && <ActivityIndicator color={colors.accentText} />}
+      accessory={
+        isConnecting && <ActivityIndicator color={colors.accentText} />
+      }
     />
   );
 }

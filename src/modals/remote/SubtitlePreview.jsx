@@ -44,7 +44,7 @@ export function SubtitlePreview({text, subtitleStyle}) {
 }
 
 const styles = StyleSheet.create({
-  picture: {height: 116},
+  picture: {height: 116, marginBottom: space.sm},
   cue: {
     position: 'absolute',
     bottom: space.md,

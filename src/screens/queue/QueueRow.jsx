@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useState} from 'react';
 import {Pressable, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {useReorderableDrag} from 'react-native-reorderable-list';
@@ -40,7 +40,7 @@ function createMenuItems({casting, browser}, item) {
     },
     item.error?.reopenUrl && {
       icon: 'open-outline',
-      label: 'Reopen page',
+      label: 'Open page',
       onPress: () => browser.openPage(item.error.reopenUrl),
     },
     getIndex() > 0 && {
@@ -65,6 +65,8 @@ export const QueueRow = memo(function QueueRow({item}) {
   const startDrag = useReorderableDrag();
   const {title} = useVisibleItem(item);
 
+  const [isSwiping, setIsSwiping] = useState(false);
+
   function openMenu() {
     openSheet(MenuSheet, {
       title,
@@ -77,10 +79,12 @@ export const QueueRow = memo(function QueueRow({item}) {
     <Swipeable
       rightThreshold={REMOVE_ACTION_WIDTH * 0.75}
       renderRightActions={() => <RemoveBackground />}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => services.casting.queue.removeItem(item.id)}
       childrenContainerStyle={styles.row}>
       <Touchable
-        onPress={openMenu}
+        onPress={isSwiping ? undefined : openMenu}
         onLongPress={startDrag}
         style={styles.summary}>
         <ItemArtwork item={item} style={styles.art}>

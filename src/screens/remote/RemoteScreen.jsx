@@ -62,11 +62,11 @@ function RemoteHeader() {
   );
 }
 
-function RemoteControls({item}) {
+function RemoteControls({item, style}) {
   const {session} = useServices().casting;
   const {title} = useVisibleItem(item);
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, style]}>
       <View>
         <AppText variant="headline" role="heading" numberOfLines={2}>
           {title}
@@ -135,9 +135,10 @@ function RemoteContent({item}) {
             {width: artWidth, height: artWidth / aspectRatio},
           ]}
         />
-        <View style={isLandscape && styles.landscapeControls}>
-          <RemoteControls item={item} />
-        </View>
+        <RemoteControls
+          item={item}
+          style={isLandscape && styles.landscapeControls}
+        />
       </ScrollView>
     </Screen>
   );
@@ -169,10 +170,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   headerTexts: {flex: 1, alignItems: 'center'},
-  content: {gap: 20, paddingHorizontal: space.xl, paddingTop: space.md},
+  content: {
+    flexGrow: 1,
+    gap: 20,
+    paddingHorizontal: space.xl,
+    paddingTop: space.md,
+  },
   landscapeContent: {flexDirection: 'row', gap: 32},
   art: {alignSelf: 'center', borderRadius: radius.miniPlayer},
   landscapeArt: {alignSelf: 'flex-start'},
   landscapeControls: {flex: 1},
-  controls: {gap: 10},
+  controls: {flexGrow: 1, justifyContent: 'space-between', gap: 10},
 });

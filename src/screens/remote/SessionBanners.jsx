@@ -19,7 +19,7 @@ export function SessionBanners() {
         message={error.detail}
         action={
           error.reopenUrl && {
-            label: 'Reopen page',
+            label: 'Open page',
             onPress: () => browser.openPage(error.reopenUrl),
           }
         }
