@@ -14,9 +14,14 @@ const TAG_NAMING_PLAYLIST =
 const PREFETCH_TAG = '#EXT-X-PREFETCH:';
 const DEFINE_TAG = '#EXT-X-DEFINE:';
 
-// A directory, then a file name and query that URL parsing leaves unchanged.
-const PLAIN_URI =
-  /^([^?#]*\/)?([\w~!$&()*+,;=@-][\w.~!$&()*+,;=@%-]*(?:\?[\w.~!$&()*+,;=@%:/-]+)?)$/;
+// A root, such as `https://host/`, `/` or `../`, then a path and query that URL
+// parsing leaves unchanged: no dot segment, and nothing to percent-encode.
+const ROOT = /(?:https?:)?\/\/[\w.:-]+\/|\/|(?:\.\.?\/)*/.source;
+const SEGMENT = /[\w~!$&()*+,;=@-][\w.~!$&()*+,;=@%-]*/.source;
+const QUERY = /\?[\w.~!$&()*+,;=@%:/-]+/.source;
+const PLAIN_URI = new RegExp(
+  `^(${ROOT})(${SEGMENT}(?:/${SEGMENT})*(?:${QUERY})?)$`,
+);
 
 function resolveWithParser(uri, baseUrl) {
   try {
@@ -27,27 +32,24 @@ function resolveWithParser(uri, baseUrl) {
 }
 
 /**
- * Equivalent to `new URL(uri, baseUrl).href`, which is slow on Hermes: a run of
- * URIs in one directory is parsed once.
+ * Equivalent to `new URL(uri, baseUrl).href`, which is slow on Hermes: the URIs
+ * of a playlist share a few roots, and each root is parsed once.
  */
 function createUrlResolver(baseUrl) {
-  let cachedDirectory = null;
-  let cachedPrefix = null;
+  const urlsByRoot = new Map();
 
   return function resolveUrl(uri) {
     const match = PLAIN_URI.exec(uri);
     if (!match) {
       return resolveWithParser(uri, baseUrl);
     }
-    const directory = match[1] ?? '';
-    if (directory !== cachedDirectory) {
-      const sampleUrl = resolveWithParser(`${directory}x`, baseUrl) ?? '';
-      cachedDirectory = directory;
-      cachedPrefix = /^(https?:.*\/)x$/.exec(sampleUrl)?.[1] ?? null;
+    const root = match[1] || './';
+    let rootUrl = urlsByRoot.get(root);
+    if (rootUrl === undefined) {
+      rootUrl = resolveWithParser(root, baseUrl);
+      urlsByRoot.set(root, rootUrl);
     }
-    return cachedPrefix === null
-      ? resolveWithParser(uri, baseUrl)
-      : cachedPrefix + match[2];
+    return rootUrl && rootUrl + match[2];
   };
 }
 

@@ -1,4 +1,4 @@
-const ATTRIBUTE = /\b([A-Z0-9-]{1,64})=(?:"([^"]*)"|([^,]*))/g;
+const ATTRIBUTE = /([:,][ \t]*)([A-Z0-9-]+)=(?:"([^"]*)"|([^,]*))/g;
 
 /**
  * @param {string} tagLine Such as `#EXT-X-KEY:METHOD=AES-128,URI="a.key"`.
@@ -6,7 +6,7 @@ const ATTRIBUTE = /\b([A-Z0-9-]{1,64})=(?:"([^"]*)"|([^,]*))/g;
  */
 export function parseAttributes(tagLine) {
   const attributes = {};
-  for (const [, name, quoted, unquoted] of tagLine.matchAll(ATTRIBUTE)) {
+  for (const [, , name, quoted, unquoted] of tagLine.matchAll(ATTRIBUTE)) {
     attributes[name] = quoted ?? unquoted.trim();
   }
   return attributes;
@@ -19,10 +19,13 @@ export function parseAttributes(tagLine) {
  * @returns {string}
  */
 export function replaceAttributes(tagLine, formatValue) {
-  return tagLine.replace(ATTRIBUTE, (attribute, name, quoted, unquoted) => {
-    const newValue = formatValue(name, quoted ?? unquoted.trim());
-    return newValue === null ? attribute : `${name}=${newValue}`;
-  });
+  return tagLine.replace(
+    ATTRIBUTE,
+    (attribute, separator, name, quoted, unquoted) => {
+      const newValue = formatValue(name, quoted ?? unquoted.trim());
+      return newValue === null ? attribute : `${separator}${name}=${newValue}`;
+    },
+  );
 }
 
 /**

@@ -4,6 +4,8 @@ import {DeliveryError} from './DeliveryError.js';
 
 const TOKEN_BYTES = 16;
 const PUBLISHED_PATH = /^\/([0-9a-f]{32})\/([\w.-]+)(?:\?|$)/;
+// A TV plays on from its buffer for a while after a request has failed.
+const RECENT_ERROR_MS = 60_000;
 const ALLOWED_METHODS = 'GET, HEAD, OPTIONS';
 
 /**
@@ -15,7 +17,7 @@ const ALLOWED_METHODS = 'GET, HEAD, OPTIONS';
  * @typedef {object} Publication
  * @property {string} url
  * @property {() => boolean} hasBeenRequested
- * @property {() => DeliveryError | null} getLastError The last request that could not be served.
+ * @property {() => DeliveryError | null} getRecentError The last failure to serve a request, for a minute.
  * @property {() => void} release Expires the URL and breaks off its responses.
  */
 
@@ -38,12 +40,18 @@ async function serveEntry(entry, serve, exchange) {
     await serve(exchange);
   } catch (error) {
     if (error instanceof DeliveryError) {
-      entry.lastError = error;
+      entry.lastFailure = {error, atMs: Date.now()};
     }
     throw error;
   } finally {
     entry.exchanges.delete(exchange);
   }
+}
+
+function getRecentError({lastFailure}) {
+  const isRecent =
+    lastFailure && Date.now() - lastFailure.atMs < RECENT_ERROR_MS;
+  return isRecent ? lastFailure.error : null;
 }
 
 /**
@@ -107,7 +115,7 @@ export function createMediaServer({platform}) {
         route,
         exchanges: new Set(),
         hasBeenRequested: false,
-        lastError: null,
+        lastFailure: null,
       };
       // Registered before the wait, so that a `stop` in between expires it.
       entriesByToken.set(token, entry);
@@ -118,7 +126,7 @@ export function createMediaServer({platform}) {
       return {
         url: `${baseUrl}/${token}/${route.fileName}`,
         hasBeenRequested: () => entry.hasBeenRequested,
-        getLastError: () => entry.lastError,
+        getRecentError: () => getRecentError(entry),
         release: () => releaseToken(token),
       };
     },

@@ -66,7 +66,7 @@ export function createDelivery({
 
   function createContext(item, options) {
     const sessionNumber = endedSessionCount;
-    const publisher = createLoadPublisher(async route => {
+    const publisher = createLoadPublisher(options.capabilities, async route => {
       // A load that outlives its session must not start the server again.
       if (sessionNumber !== endedSessionCount) {
         throw new DeliveryError('serverUnavailable', 'The session has ended');

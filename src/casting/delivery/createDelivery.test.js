@@ -114,7 +114,17 @@ describe('a relayed load', () => {
     fixture.origin.setGate('expired');
     await sendRequest(load.url);
 
-    expect(load.getFailureCode()).toBe('linkExpired');
+    expect(load.getFailureCode('loadFailed')).toBe('linkExpired');
+  });
+
+  test('that a Cast TV never fetched reports an unreachable phone', () => {
+    expect(load.getFailureCode('unsupportedFormat')).toBe('phoneUnreachable');
+  });
+
+  test('whose type a DLNA TV refused reports no other cause', async () => {
+    load = await fixture.prepareWeb('/clip.mp4', {capabilities: DLNA_TV});
+
+    expect(load.getFailureCode('unsupportedFormat')).toBeNull();
   });
 });
 

@@ -4,6 +4,7 @@ import {
   shiftVtt,
 } from '../../formats/subtitles.js';
 import {createTextRoute} from '../../server/routes/createTextRoute.js';
+import {isGoogleCast} from './selectDelivery.js';
 
 const SUBTITLE_TYPES = {vtt: 'text/vtt', srt: 'text/srt'};
 
@@ -22,9 +23,10 @@ async function shiftSubtitle({text, format}, offsetSec) {
 /**
  * Publishes the URLs of one load, which expire together.
  *
+ * @param {import('../../receivers/receiverTypes.js').ReceiverCapabilities} capabilities
  * @param {(route: import('../../server/createMediaServer.js').Route) => Promise<import('../../server/createMediaServer.js').Publication>} publishRoute
  */
-export function createLoadPublisher(publishRoute) {
+export function createLoadPublisher(capabilities, publishRoute) {
   const publications = [];
   let mediaPublication = null;
 
@@ -57,11 +59,15 @@ export function createLoadPublisher(publishRoute) {
 
     isMediaBeingFetched: () => mediaPublication?.hasBeenRequested() ?? false,
 
-    getFailureCode() {
-      if (mediaPublication && !mediaPublication.hasBeenRequested()) {
-        return 'phoneUnreachable';
+    getFailureCode(receiverCode) {
+      if (!mediaPublication || mediaPublication.hasBeenRequested()) {
+        return mediaPublication?.getRecentError()?.code ?? null;
       }
-      return mediaPublication?.getLastError()?.code ?? null;
+      // A DLNA TV refuses a declared type without fetching. A Cast TV fetches
+      // first, and reports an unreachable URL as an unsupported source.
+      const isTypeRefused =
+        receiverCode === 'unsupportedFormat' && !isGoogleCast(capabilities);
+      return isTypeRefused ? null : 'phoneUnreachable';
     },
 
     release() {

@@ -63,8 +63,8 @@
  * @property {number} positionOffsetSec Add to the TV's position; non-zero for a joined stream.
  * @property {Quality[]} qualities
  * @property {AudioRendition[]} audioRenditions
- * @property {() => DeliveryErrorCode | 'phoneUnreachable' | null} getFailureCode
- *   After the TV failed: what the media server saw, such as an expired link or no request at all.
+ * @property {(receiverCode: string) => DeliveryErrorCode | 'phoneUnreachable' | null} getFailureCode
+ *   After the TV failed with `receiverCode`: a better cause that the media server saw, such as an expired link.
  * @property {() => void} release Expires this load's URLs.
  *
  * @typedef {'linkExpired' | 'streamUnreachable' | 'protected' | 'unsupportedScheme' | 'unsupportedFormat'

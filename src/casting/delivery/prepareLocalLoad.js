@@ -2,6 +2,7 @@ import mime from 'mime';
 import {DeliveryError} from '../../server/DeliveryError.js';
 import {createFileRoute} from '../../server/routes/createFileRoute.js';
 import {DEFAULT_CONTENT_TYPES} from './guessFormat.js';
+import {isGoogleCast} from './selectDelivery.js';
 
 const MEDIA_TYPE = /^(video|audio|image)\/[\w.+-]+$/;
 // The same containers under the names that TVs know.
@@ -31,11 +32,10 @@ function selectContentType(item, fileUri, capabilities) {
     types.length === 0
       ? DEFAULT_CONTENT_TYPES[item.kind]
       : types.find(candidate => MEDIA_TYPE.test(candidate));
-  const isCast = capabilities.requiresCors;
   if (
     !type ||
     UNSUPPORTED_ON_ALL.test(type) ||
-    (isCast && UNSUPPORTED_ON_CAST.test(type))
+    (isGoogleCast(capabilities) && UNSUPPORTED_ON_CAST.test(type))
   ) {
     throw new DeliveryError('unsupportedFormat', `Cannot play ${types[0]}`);
   }

@@ -82,7 +82,9 @@ export async function prepareRemoteLoad(context) {
     return prepareJoinedLoad(context);
   }
   // A playlist marks every channel as live, also a film; the stream knows better.
-  const isLiveKnown = probe.durationSec !== null || probe.sizeBytes !== null;
+  const isLiveKnown =
+    probe.durationSec !== null ||
+    (probe.sizeBytes !== null && probe.isByteSeekable);
   const media = {
     contentType: probe.contentType ?? DEFAULT_CONTENT_TYPES[item.kind],
     kind: item.kind,

@@ -2,6 +2,12 @@ import {DeliveryError} from '../../server/DeliveryError.js';
 
 /** @typedef {import('./deliveryTypes.js').ProbeResult} ProbeResult */
 
+/**
+ * @param {import('../../receivers/receiverTypes.js').ReceiverCapabilities} capabilities
+ * @returns {boolean} Only Google Cast plays media in a web page, which is what needs CORS.
+ */
+export const isGoogleCast = capabilities => capabilities.requiresCors;
+
 function findRefusalCode(probe, {capabilities, isRelayForced}) {
   if (probe.isProtected) {
     return 'protected';

@@ -77,6 +77,7 @@ export function createRequestHeaders({stream, getBrowserCookies}) {
     /** @param {URL} url */
     async getHeaders(url) {
       return {
+        accept: '*/*',
         'user-agent': DEFAULT_USER_AGENT,
         ...removeInvalidHeaders({
           ...sharedHeaders,
