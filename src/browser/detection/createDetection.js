@@ -9,15 +9,16 @@ import {omitAbsentFields} from './protocol.js';
 import {
   applyNavigation,
   applyPageMessage,
-  clearPages,
+  clearVisiblePage,
   createTab,
+  getReportingPage,
 } from './tabPages.js';
 
 export const RATE_LIMIT = {burstCount: 200, countPerSec: 20};
 const NO_ROWS = [];
 
 function applyMessage(tab, message) {
-  const page = tab.announcedPage ?? tab.visiblePage;
+  const page = getReportingPage(tab);
   if (message.type === 'page') {
     applyPageMessage(tab, message);
   } else if (message.type === 'mediaExcluded') {
@@ -94,7 +95,7 @@ export function createDetection({streamProbe}) {
     /** Call before a reload. */
     resetTab(tabId) {
       const tab = getTab(tabId);
-      updateTab(tab, () => clearPages(tab));
+      updateTab(tab, () => clearVisiblePage(tab));
     },
 
     /** `data` is untrusted. Anything but a valid detection message is ignored. */

@@ -1,3 +1,4 @@
+import {shallow} from 'zustand/vanilla/shallow';
 import {
   getFormat,
   getHeight,
@@ -9,6 +10,7 @@ import {createVideoTitles} from './videoTitles.js';
 /** @typedef {import('./detectionTypes.js').DetectedVideo} DetectedVideo */
 
 export const MAX_ROW_COUNT = 50;
+const NO_TRACKS = [];
 const MIME_TYPES = ['mp4', 'webm', 'hls'];
 
 /** Keeps the id under which any of the video's sources was listed before. */
@@ -43,15 +45,13 @@ function getPlaybackFields({best, details}) {
     headers: best.headers,
     isProtected: isProtected(best),
     positionSec: isLive ? null : details.positionSec || null,
-    subtitleTracks: details.subtitleTracks ?? [],
+    subtitleTracks: details.subtitleTracks ?? NO_TRACKS,
   };
 }
 
 function reuseIfEqual(row, previousRows) {
   const previousRow = previousRows.find(({id}) => id === row.id);
-  return JSON.stringify(previousRow) === JSON.stringify(row)
-    ? previousRow
-    : row;
+  return shallow(previousRow, row) ? previousRow : row;
 }
 
 /**
@@ -67,7 +67,7 @@ export function createRows(tab, previousRows) {
   const videos = selectVideos(page).slice(0, MAX_ROW_COUNT);
   const titles = createVideoTitles(
     tab,
-    videos.map(({best, details}) => ({...details, url: best.report.url})),
+    videos.map(({best, details}) => ({...details, fileTitle: best.fileTitle})),
   );
   const usedIds = new Set();
 
@@ -85,8 +85,5 @@ export function createRows(tab, previousRows) {
     return reuseIfEqual(row, previousRows);
   });
 
-  const isUnchanged =
-    rows.length === previousRows.length &&
-    rows.every((row, index) => row === previousRows[index]);
-  return isUnchanged ? previousRows : rows;
+  return shallow(previousRows, rows) ? previousRows : rows;
 }

@@ -1,9 +1,6 @@
-import {getFileName} from './mediaUrls.js';
+import {getKeyDirectory} from './mediaUrls.js';
 
 /** @typedef {import('./pageMedia.js').Candidate} Candidate */
-
-const QUALITY_TOKEN =
-  /(^|[-_./])(\d{3,4}x\d{3,4}|\d{3,4}p(\d\d)?|240|360|480|540|720|1080|1440|2160|4k|[hs]d|[hl]q|low|medium|high)(?=[-_./]|$)/gi;
 
 /**
  * @param {Candidate} candidate
@@ -21,18 +18,6 @@ function getLinkedKeys({key, report, probedKeys}) {
  */
 export function isMasterPlaylist({report, probe}) {
   return report.childKeys?.length > 0 || probe?.childUrls.length > 0;
-}
-
-/** Equal for `talk-720p.mp4` and `talk-1080p.webm`. */
-function getRenditionStem({key}) {
-  const [path, query = ''] = key.split('?');
-  const stem = path.replace(/\.\w+$/, '').replace(QUALITY_TOKEN, '');
-  return `${stem}?${query}`;
-}
-
-function getDirectory({parsedUrl}) {
-  const {host, pathname} = parsedUrl;
-  return host + pathname.slice(0, -getFileName(parsedUrl).length);
 }
 
 function createDisjointSets(items) {
@@ -96,7 +81,7 @@ export function groupCandidates(candidates) {
   );
   joinByLabel(
     candidates,
-    candidate => [getRenditionStem(candidate)],
+    ({renditionStem}) => [renditionStem],
     (first, second) => {
       if (!areInDifferentPlayers(getSet(first), getSet(second))) {
         joinSets(first, second);
@@ -114,7 +99,9 @@ export function groupCandidates(candidates) {
       source === 'request' &&
       format === 'hls' &&
       !isMasterPlaylist(candidate) &&
-      masters.find(other => candidate.key.startsWith(getDirectory(other)));
+      masters.find(other =>
+        candidate.key.startsWith(getKeyDirectory(other.key)),
+      );
     if (master) {
       joinSets(master, candidate);
     }

@@ -24,6 +24,9 @@ const SEGMENT_FILE_NAME =
   /(^|[-_.])(init(ialization)?([-_.]|\d)|(seg(ment)?|chunk|frag(ment)?|fileSequence)[-_]?(stream)?\d)/i;
 const BYTE_RANGE = /[?&/](range[=/]\d+-\d+|bytestart=\d)/i;
 
+const QUALITY_TOKEN =
+  /(^|[-_./])(\d{3,4}x\d{3,4}|\d{3,4}p(\d\d)?|240|360|480|540|720|1080|1440|2160|4k|[hs]d|[hl]q|low|medium|high)(?=[-_./]|$)/gi;
+
 const AD_HOST = /^(ads?|adserver)\d*\..+\./;
 // Not `/ad/`: hashed storage paths contain it.
 const AD_PATH =
@@ -60,8 +63,9 @@ export function getFormatFromUrl({pathname, search}) {
   if (/format=m3u8/i.test(pathname + search)) {
     return 'hls';
   }
-  const match = /[^/]\.(\w+)(;[^/]*|\/)?$/.exec(pathname);
-  return match ? FORMAT_BY_EXTENSION.get(match[1].toLowerCase()) : undefined;
+  const fileName = getFileName({pathname: pathname.replace(/\/$/, '')});
+  const [, extension] = /.\.(\w+)$/.exec(fileName.split(';')[0]) ?? [];
+  return FORMAT_BY_EXTENSION.get(extension?.toLowerCase());
 }
 
 /**
@@ -114,6 +118,24 @@ export function getUrlKey({host, pathname, search}) {
     ? removeParameters(search, VOLATILE_PARAMETER)
     : search;
   return host + pathname + query;
+}
+
+/**
+ * @param {string} key From `getUrlKey`.
+ * @returns {string} Its host and directory, with the trailing slash.
+ */
+export function getKeyDirectory(key) {
+  const [path] = key.split('?');
+  return path.slice(0, path.lastIndexOf('/') + 1);
+}
+
+/**
+ * @param {string} key From `getUrlKey`.
+ * @returns {string} Equal for `talk-720p.mp4` and `talk-1080p.webm`.
+ */
+export function getRenditionStem(key) {
+  const [path, query = ''] = key.split('?');
+  return `${path.replace(/\.\w+$/, '').replace(QUALITY_TOKEN, '')}?${query}`;
 }
 
 /**

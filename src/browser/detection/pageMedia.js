@@ -1,8 +1,9 @@
 import {createId} from '../../utils/createId.js';
 import {parseHttpUrl} from '../../utils/urls.js';
 import {isBlockedUrl} from '../blocking/blocklist.js';
-import {getUrlKey, isAdUrl} from './mediaUrls.js';
+import {getRenditionStem, getUrlKey, isAdUrl} from './mediaUrls.js';
 import {getSourceRank, mergeReports} from './protocol.js';
+import {getTitleFromUrl} from './videoTitles.js';
 
 export const MAX_CANDIDATE_COUNT = 120;
 const MAX_EXCLUDED_KEY_COUNT = 2000;
@@ -13,6 +14,8 @@ const MAX_GROUP_COUNT = 8;
  *
  * @typedef {object} Candidate A URL that may become a row, or part of one.
  * @property {string} key
+ * @property {string} renditionStem
+ * @property {string | undefined} fileTitle
  * @property {URL | null} parsedUrl Null for a `blob:` URL.
  * @property {FrameReport} report Every report of the URL, merged.
  * @property {Record<string, string>} headers
@@ -89,6 +92,8 @@ function evictCandidateFor(page, report) {
 function createCandidate(key, parsedUrl, report) {
   return {
     key,
+    renditionStem: getRenditionStem(key),
+    fileTitle: parsedUrl ? getTitleFromUrl(parsedUrl) : undefined,
     parsedUrl,
     report,
     headers: createHeaders(parsedUrl, report),

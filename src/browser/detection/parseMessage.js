@@ -119,7 +119,10 @@ function readMediaReport(report) {
 
 function readPageMessage(message) {
   const pageId = readId(message.pageId);
-  if (!pageId || !readHttpUrl(message.pageUrl)) {
+  // No length limit: refusing the page would hide its videos.
+  const isHttp =
+    typeof message.pageUrl === 'string' && parseHttpUrl(message.pageUrl);
+  if (!pageId || !isHttp) {
     return null;
   }
   return {

@@ -114,6 +114,7 @@ function createVideo(members) {
 function isPossibleBlobSource(video, blobVideo) {
   const {source, playerId, frameUrl} = video.details;
   return (
+    video.best.parsedUrl !== null &&
     !playerId &&
     source !== 'link' &&
     (source === 'request' || frameUrl === blobVideo.details.frameUrl)

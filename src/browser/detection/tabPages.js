@@ -87,7 +87,16 @@ export function applyPageMessage(tab, message) {
 }
 
 /** @param {Tab} tab */
-export function clearPages(tab) {
+export function clearVisiblePage(tab) {
   tab.visiblePage = createDocumentPage(tab.url);
-  tab.announcedPage = null;
+}
+
+/**
+ * @param {Tab} tab
+ * @returns {Page} The page that the script's next reports belong to.
+ */
+export function getReportingPage({announcedPage, visiblePage}) {
+  return announcedPage && announcedPage.key !== visiblePage.key
+    ? announcedPage
+    : visiblePage;
 }

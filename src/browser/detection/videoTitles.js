@@ -1,4 +1,4 @@
-import {getDisplayHost, parseHttpUrl} from '../../utils/urls.js';
+import {getDisplayHost} from '../../utils/urls.js';
 import {getFileName} from './mediaUrls.js';
 import {readText} from './parseMessage.js';
 
@@ -32,11 +32,13 @@ function getPageTitle(tab) {
     : undefined;
 }
 
-function getTitleFromUrl(url) {
-  const parsedUrl = parseHttpUrl(url);
-  const encodedName = parsedUrl ? getFileName(parsedUrl) : '';
+/**
+ * @param {URL} url
+ * @returns {string | undefined} The file name as words, unless it is generic or generated.
+ */
+export function getTitleFromUrl(url) {
   // Unlike decodeURIComponent, this does not throw on a malformed escape.
-  const fileName = new URLSearchParams(`name=${encodedName}`).get('name');
+  const fileName = new URLSearchParams(`name=${getFileName(url)}`).get('name');
   const stem = fileName.replace(/\.\w+$/, '');
   const name = readText(stem.replace(/[-_.]+/g, ' '));
   return isDescriptive(name) && !GENERATED_NAME.test(stem)
@@ -49,19 +51,20 @@ function getTitleFromUrl(url) {
  * several, a heading or file name tells them apart.
  *
  * @param {import('./tabPages.js').Tab} tab
- * @param {{url: string, title?: string, nearbyTitle?: string}[]} videos Main first.
+ * @param {{fileTitle?: string, title?: string, nearbyTitle?: string}[]} videos Main first.
  * @returns {string[]} Distinct titles.
  */
 export function createVideoTitles(tab, videos) {
   const pageTitle = getPageTitle(tab);
+  const siteTitle = pageTitle || getDisplayHost(tab.url) || 'Video';
   const countByTitle = new Map();
 
-  return videos.map(({url, title, nearbyTitle}, index) => {
-    const fileTitle = getTitleFromUrl(url);
-    const fallbacks = index === 0 ? [pageTitle, fileTitle] : [fileTitle];
+  return videos.map(({fileTitle, title, nearbyTitle}, index) => {
     const videoTitle =
       [title, videos.length > 1 && nearbyTitle].find(isDescriptive) ??
-      [...fallbacks, pageTitle, getDisplayHost(tab.url), 'Video'].find(Boolean);
+      (index === 0 ? pageTitle : undefined) ??
+      fileTitle ??
+      siteTitle;
     const count = (countByTitle.get(videoTitle) ?? 0) + 1;
     countByTitle.set(videoTitle, count);
     return count > 1 ? `${videoTitle} (${count})` : videoTitle;

@@ -1,11 +1,19 @@
-// The app injects into the main frame only. A command reaches the other frames
-// as a window message, which each frame's detection script passes down.
+// The detection scripts of neighbouring frames talk through window messages:
+// the app injects commands into the main frame only, and a cross-origin frame
+// cannot see the markup around it.
 
 const COMMAND_PREFIX = 'beamlet:';
 
 /**
+ * 'checkAdSlot' goes to the parent frame, which answers 'inAdSlot' or
+ * 'notInAdSlot'. The others are passed down to every frame.
+ *
+ * @typedef {'pause' | 'pageChanged' | 'checkAdSlot' | 'inAdSlot' | 'notInAdSlot'} Command
+ */
+
+/**
  * @param {Window} targetWindow
- * @param {'pause' | 'pageChanged'} command
+ * @param {Command} command
  */
 export function sendCommand(targetWindow, command) {
   targetWindow.postMessage(COMMAND_PREFIX + command, '*');
@@ -15,14 +23,13 @@ export function sendCommand(targetWindow, command) {
  * Hides a command from the page's own listeners.
  *
  * @param {MessageEvent} event
- * @returns {string | null} The command, when this frame or its parent sent one.
+ * @returns {Command | null} Null for any other message.
  */
 export function consumeCommand(event) {
-  const {data, source} = event;
+  const {data} = event;
   if (typeof data !== 'string' || !data.startsWith(COMMAND_PREFIX)) {
     return null;
   }
   event.stopImmediatePropagation();
-  const isTrusted = source === window || source === window.parent;
-  return isTrusted ? data.slice(COMMAND_PREFIX.length) : null;
+  return data.slice(COMMAND_PREFIX.length);
 }

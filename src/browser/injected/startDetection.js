@@ -1,44 +1,24 @@
-import {
-  sendCommandToFrames,
-  watchDocument,
-  watchShadowRoots,
-} from './detection/documentScanner.js';
+import {watchDocument, watchShadowRoots} from './detection/documentScanner.js';
 import {isMainFrame} from './detection/frame.js';
+import {checkAdSlot, listenForCommands} from './detection/frameTree.js';
 import {watchBase64Decoding} from './detection/globalConfig.js';
 import {isolateErrors, observeMethod} from './detection/hooks.js';
 import {watchNavigation} from './detection/navigation.js';
 import {watchNetwork} from './detection/network.js';
-import {
-  listenForMediaEvents,
-  pausePlayers,
-  watchPlayers,
-} from './detection/players.js';
-import {restartReports} from './detection/reporter.js';
-import {consumeCommand} from './frameCommands.js';
+import {listenForMediaEvents, watchPlayers} from './detection/playerEvents.js';
 
 const ATTACH_KEY = Symbol.for('beamlet.detection');
 
-const handleWindowMessage = isolateErrors(event => {
-  const command = consumeCommand(event);
-  if (command === 'pause') {
-    pausePlayers();
-    sendCommandToFrames(command);
-  } else if (command === 'pageChanged') {
-    restartReports(() => false);
-    sendCommandToFrames(command);
-  }
-});
-
 /** Idempotent, since a listener is added only once. */
 function attachListeners() {
-  addEventListener('message', handleWindowMessage, true);
+  listenForCommands();
   listenForMediaEvents(window);
   watchDocument();
 }
 
 function installHooks() {
   const installers = [
-    ...(isMainFrame() ? [watchNavigation] : []),
+    isMainFrame() ? watchNavigation : checkAdSlot,
     watchPlayers,
     watchShadowRoots,
     watchNetwork,

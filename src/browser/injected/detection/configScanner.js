@@ -72,7 +72,7 @@ export function parseMediaUrl(value, declaredFormat) {
   if (format) {
     return {url: url.href, format};
   }
-  const parameter = [...url.searchParams.values()].find(
+  const parameter = [...url.searchParams.values(), text.split('#')[1]].find(
     candidate => isPathLike(candidate) && hasMediaHint(candidate),
   );
   return parameter ? parseMediaUrl(parameter) : null;

@@ -1,13 +1,14 @@
 // Scans the document and its shadow trees when they change. Players announce
 // themselves through events, so this only looks for media that is not loading,
 // and can afford to wait.
-import {sendCommand} from '../frameCommands.js';
 import {scanGlobalVariables} from './globalConfig.js';
-import {isolateErrors, observeMethod, runLater} from './hooks.js';
+import {isolateErrors, runLater} from './hooks.js';
 import {scanElement, scanMediaDocument} from './markup.js';
 import {postPageInfo} from './pageInfo.js';
-import {listenForMediaEvents, releaseRemovedPlayers} from './players.js';
-import {withdrawDepartedMedia} from './reporter.js';
+import {listenForMediaEvents} from './playerEvents.js';
+import {releaseRemovedPlayers} from './players.js';
+import {refreshEarlierFindings} from './reporter.js';
+import {observeShadowRoots, walkTrees} from './shadowTrees.js';
 
 const MIN_SCAN_INTERVAL_MS = 100;
 // A scan waits this many times its own duration: under 1% of the main thread.
@@ -16,38 +17,24 @@ const MAX_SCAN_INTERVAL_MS = 5000;
 const MAX_IDLE_WAIT_MS = 1000;
 const OBSERVER_OPTIONS = {childList: true, attributes: true, subtree: true};
 
-const shadowRootByHost = new WeakMap();
+const knownShadowRoots = new WeakSet();
 const scanElementSafely = isolateErrors(scanElement);
 let changeObserver = null;
 let isScanScheduled = false;
 let nextScanAtMs = 0;
 let shouldScanGlobals = false;
 
-/** Calls `onElement` for every element, and `onRoot` for every tree, under `root`. */
-function walkTrees(root, onElement, onRoot) {
-  onRoot?.(root);
-  const walker = document.createTreeWalker(root, NodeFilter.SHOW_ELEMENT);
-  let element;
-  while ((element = walker.nextNode())) {
-    onElement(element);
-    const shadowRoot = element.shadowRoot ?? shadowRootByHost.get(element);
-    if (shadowRoot) {
-      walkTrees(shadowRoot, onElement, onRoot);
-    }
-  }
-}
-
-function watchTree(root) {
+// Declarative shadow roots are not made through attachShadow.
+function watchShadowRoot(root) {
   changeObserver.observe(root, OBSERVER_OPTIONS);
-  // Declarative shadow roots are not made through attachShadow.
-  if (root !== document && !shadowRootByHost.has(root.host)) {
-    trackShadowRoot(root);
-  }
+  listenToShadowRoot(root);
 }
 
-function trackShadowRoot(root) {
-  shadowRootByHost.set(root.host, root);
-  listenForMediaEvents(root);
+function listenToShadowRoot(root) {
+  if (!knownShadowRoots.has(root)) {
+    knownShadowRoots.add(root);
+    listenForMediaEvents(root);
+  }
 }
 
 function scanDocument() {
@@ -55,9 +42,10 @@ function scanDocument() {
   isScanScheduled = false;
   postPageInfo();
   scanMediaDocument();
-  walkTrees(document, scanElementSafely, watchTree);
+  changeObserver.observe(document, OBSERVER_OPTIONS);
+  walkTrees(document, scanElementSafely, watchShadowRoot);
   releaseRemovedPlayers();
-  withdrawDepartedMedia();
+  refreshEarlierFindings();
   if (shouldScanGlobals) {
     shouldScanGlobals = false;
     scanGlobalVariables();
@@ -103,21 +91,10 @@ export function watchDocument() {
 }
 
 export function watchShadowRoots() {
-  observeMethod(Element.prototype, 'attachShadow', ({result}) => {
-    trackShadowRoot(result);
-    scheduleScan();
-  });
-}
-
-/** @param {'pause' | 'pageChanged'} command */
-export function sendCommandToFrames(command) {
-  // `window.frames` omits frames in shadow trees.
-  walkTrees(document, element => {
-    if (
-      /^(iframe|frame|object)$/.test(element.localName) &&
-      element.contentWindow
-    ) {
-      sendCommand(element.contentWindow, command);
+  observeShadowRoots(root => {
+    listenToShadowRoot(root);
+    if (document.readyState !== 'loading') {
+      scheduleScan();
     }
   });
 }

@@ -31,13 +31,10 @@ function isAdElement(element) {
 
 /**
  * @param {Element} element
- * @returns {boolean} Whether it, or the same-origin frame around it, is in an ad slot.
+ * @returns {boolean}
  */
 export function isInAdSlot(element) {
-  // Safari logs an error for `frameElement` across origins, and returns null.
-  return [element, window.frameElement].some(start =>
-    listAncestors(start).some(isAdElement),
-  );
+  return listAncestors(element).some(isAdElement);
 }
 
 /**

@@ -6,7 +6,9 @@ const TOKEN = new RegExp(
     /"(?:[^"\\\n]+|\\.)*"?/,
     /'(?:[^'\\\n]+|\\.)*'?/,
     /`[^`]*`?/,
-    /https?:\\*\/\\*\/[^\s"'`<>\]]+/,
+    /https?:\\*\/\\*\/[^\s"'`<>\]]*[\w/=%-]/,
+    // An escape in a regular expression, which must not start a string or comment.
+    /\\./,
     /\/\/.*|\/\*[^]*?(?:\*\/|$)/,
     /[\w$-]+/,
     /[{}[\]:=,;+]/,
@@ -39,8 +41,12 @@ function unescapeText(text) {
 }
 
 const isQuoted = token => '"\'`'.includes(token[0]);
-const readToken = token =>
-  unescapeText(isQuoted(token) ? token.slice(1, -1) : token);
+
+function readToken(token) {
+  // An apostrophe in prose opens a string that only the line's end closes.
+  const endIndex = token.endsWith(token[0]) ? -1 : token.length;
+  return unescapeText(isQuoted(token) ? token.slice(1, endIndex) : token);
+}
 
 function createScope(key, parent, isArray) {
   const depth = parent ? parent.depth + 1 : 0;

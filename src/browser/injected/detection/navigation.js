@@ -1,7 +1,7 @@
 // Follows the navigations that keep the main frame's document.
 import {getPageKey} from '../../detection/mediaUrls.js';
 import {hasStrongEvidence} from '../../detection/protocol.js';
-import {sendCommandToFrames} from './documentScanner.js';
+import {sendCommandToFrames} from './frameTree.js';
 import {isolateErrors, observeMethod} from './hooks.js';
 import {announcePage} from './pageInfo.js';
 import {forgetFetchedSubtitles} from './players.js';
@@ -13,10 +13,10 @@ const ROUTE_LOAD_MS = 3000;
 let pageKey = '';
 let lastClickAtMs = -Infinity;
 
-function startPage({isNewRoute}, belongsToNewPage) {
+function startPage({isNewRoute}, belongsToNewRoute) {
   pageKey = getPageKey(location);
   announcePage({isNewRoute});
-  restartReports(belongsToNewPage);
+  restartReports(belongsToNewRoute);
   sendCommandToFrames('pageChanged');
 }
 
@@ -68,7 +68,7 @@ export function watchNavigation() {
   addEventListener('pageshow', ({persisted}) => {
     // A page from the back-forward cache runs no script again.
     if (persisted) {
-      startPage({isNewRoute: false}, () => true);
+      startPage({isNewRoute: false}, finding => !finding.isFromEarlierRoute);
     }
   });
 }

@@ -1,9 +1,9 @@
 // Observes fetch and XMLHttpRequest.
 import {getFormatFromUrl, isManifestFormat} from '../../detection/mediaUrls.js';
-import {MAX_TEXT_LENGTH} from './configScanner.js';
+import {getXhrText, readStreamText} from './bodyText.js';
 import {resolveUrl} from './frame.js';
 import {isolateErrors, observeMethod, runLater} from './hooks.js';
-import {hasPlayers} from './players.js';
+import {loadByVideo} from './playerLoads.js';
 import {reportMedia} from './reporter.js';
 import {
   inspectBody,
@@ -15,7 +15,6 @@ import {isKnownStream, isSegment} from './streams.js';
 
 // A manifest that takes longer is reported by its URL alone.
 const SLOW_RESPONSE_MS = 100;
-const BINARY_SAMPLE_LENGTH = 16 * 1024;
 
 const requestByXhr = new WeakMap();
 let requestCount = 0;
@@ -26,17 +25,23 @@ function startRequest(method, url) {
     return null;
   }
   requestCount += 1;
-  // The TV can only repeat a GET.
+
   const isGet = String(method).toUpperCase() === 'GET';
   const format = isGet ? getFormatFromUrl(parsedUrl) : undefined;
   const slowTimer = isManifestFormat(format)
     ? runLater(() => reportManifestRequest(parsedUrl, format), SLOW_RESPONSE_MS)
     : 0;
-  return {url: parsedUrl, requestIndex: requestCount, slowTimer};
+  return {
+    url: parsedUrl,
+    isGet,
+    requestIndex: requestCount,
+    slowTimer,
+    loadedLength: 0,
+  };
 }
 
 /** Reports a URL whose response the script cannot see, for the app to probe. */
-function reportUnseenResponse(url) {
+function reportUrlToProbe(url) {
   const format = getFormatFromUrl(url);
   if (
     format &&
@@ -50,37 +55,21 @@ function reportUnseenResponse(url) {
 function createExchange(request, finalUrl, getHeader) {
   return {
     url: request.url,
+    isGet: request.isGet,
     requestIndex: request.requestIndex,
     finalUrl: finalUrl || request.url.href,
     contentType: getHeader('content-type') ?? '',
-    contentLength: Number(getHeader('content-length')),
+    contentLength: Math.max(
+      Number(getHeader('content-length')),
+      request.loadedLength,
+    ),
   };
-}
-
-const isBinary = text => text.slice(0, 64).includes('\0');
-
-/** Reads at most MAX_TEXT_LENGTH of a text body, and the start of a binary one. */
-async function readText(body) {
-  const reader = body.getReader();
-  const decoder = new TextDecoder();
-  let text = '';
-  while (
-    text.length <= (isBinary(text) ? BINARY_SAMPLE_LENGTH : MAX_TEXT_LENGTH)
-  ) {
-    const {done, value} = await reader.read();
-    if (done) {
-      return text;
-    }
-    text += decoder.decode(value.subarray(0, MAX_TEXT_LENGTH), {stream: true});
-  }
-  reader.cancel().catch(() => {});
-  return text;
 }
 
 const handleFetchResponse = isolateErrors((request, response) => {
   clearTimeout(request.slowTimer);
   if (response.type === 'opaque') {
-    reportUnseenResponse(request.url);
+    handleUnseenResponse(request);
   }
   if (!response.ok) {
     return;
@@ -89,7 +78,7 @@ const handleFetchResponse = isolateErrors((request, response) => {
     response.headers.get(name),
   );
   if (response.body && shouldReadBody(exchange)) {
-    readText(response.clone().body)
+    readStreamText(response.clone().body)
       .then(text => inspectBody(exchange, text))
       .catch(() => {});
   } else {
@@ -97,9 +86,11 @@ const handleFetchResponse = isolateErrors((request, response) => {
   }
 });
 
-const handleFailure = isolateErrors(request => {
+const handleUnseenResponse = isolateErrors(request => {
   clearTimeout(request.slowTimer);
-  reportUnseenResponse(request.url);
+  if (request.isGet) {
+    reportUrlToProbe(request.url);
+  }
 });
 
 function observeFetch({args: [input, options], result}) {
@@ -115,34 +106,11 @@ function observeFetch({args: [input, options], result}) {
         return response;
       },
       error => {
-        handleFailure(request);
+        handleUnseenResponse(request);
         throw error;
       },
     )
   );
-}
-
-function decodeBuffer(buffer) {
-  const bytes = new Uint8Array(buffer);
-  const maxLength = bytes.subarray(0, 64).includes(0)
-    ? BINARY_SAMPLE_LENGTH
-    : MAX_TEXT_LENGTH;
-  return new TextDecoder().decode(bytes.subarray(0, maxLength));
-}
-
-function getXhrText({responseType, response}) {
-  switch (responseType) {
-    case 'json':
-      return JSON.stringify(response);
-    case 'arraybuffer':
-      return decodeBuffer(response);
-    case 'document':
-      return response && new XMLSerializer().serializeToString(response);
-    case 'blob':
-      return null;
-    default:
-      return response;
-  }
 }
 
 const handleXhrStateChange = isolateErrors(({target: xhr}) => {
@@ -152,7 +120,7 @@ const handleXhrStateChange = isolateErrors(({target: xhr}) => {
   }
   clearTimeout(request.slowTimer);
   if (xhr.status === 0) {
-    handleFailure(request);
+    handleUnseenResponse(request);
   } else if (xhr.status < 300) {
     const exchange = createExchange(request, xhr.responseURL, name =>
       xhr.getResponseHeader(name),
@@ -166,11 +134,16 @@ const handleXhrStateChange = isolateErrors(({target: xhr}) => {
   }
 });
 
+const handleXhrProgress = isolateErrors(({target: xhr, loaded}) => {
+  requestByXhr.get(xhr).loadedLength = loaded;
+});
+
 function observeXhrOpen({receiver: xhr, args: [method, url]}) {
   clearTimeout(requestByXhr.get(xhr)?.slowTimer);
   requestByXhr.set(xhr, startRequest(method, String(url)));
   // Capturing runs first, before the page reuses the request or its buffer.
   xhr.addEventListener('readystatechange', handleXhrStateChange, true);
+  xhr.addEventListener('progress', handleXhrProgress, true);
 }
 
 /** Covers requests made before a late injection, and players out of reach. */
@@ -178,7 +151,7 @@ function watchResourceTiming() {
   const inspectEntry = ({name, responseStatus}) => {
     const url = resolveUrl(name);
     if (url && !(responseStatus >= 400)) {
-      reportUnseenResponse(url);
+      reportUrlToProbe(url);
     }
   };
   performance.getEntriesByType('resource').forEach(inspectEntry);
@@ -186,7 +159,9 @@ function watchResourceTiming() {
     isolateErrors(entries =>
       entries
         .getEntries()
-        .filter(entry => entry.initiatorType === 'video' && !hasPlayers())
+        .filter(
+          entry => entry.initiatorType === 'video' && loadByVideo.size === 0,
+        )
         .forEach(inspectEntry),
     ),
   ).observe({entryTypes: ['resource']});

@@ -99,6 +99,16 @@ export function getPlaybackState(video) {
     width: video.videoWidth || undefined,
     height: video.videoHeight || undefined,
     durationSec: Number.isFinite(video.duration) ? video.duration : undefined,
-    positionSec: Math.floor(video.currentTime),
+    positionSec: isDecorative(video)
+      ? undefined
+      : Math.floor(video.currentTime),
   };
+}
+
+/**
+ * @param {HTMLVideoElement} video
+ * @returns {boolean} Whether it is a background or an animated picture.
+ */
+export function isDecorative(video) {
+  return video.muted && video.loop && !video.controls;
 }

@@ -1,20 +1,16 @@
-// Posts each finding once, batched, and again only when it changes.
+// Remembers this frame's findings, and posts each only when it changes.
 import {getUrlKey, isAdUrl} from '../../detection/mediaUrls.js';
 import {
-  MAX_LIST_LENGTH,
-  MAX_MESSAGE_LENGTH,
-  MAX_URL_LENGTH,
   hasStrongEvidence,
   mergeReports,
   omitAbsentFields,
 } from '../../detection/protocol.js';
-import {postToApp} from '../bridge.js';
-import {getFrameUrl, isMainFrame, resolveUrl} from './frame.js';
-import {isolateErrors, runLater} from './hooks.js';
+import {isMainFrame, resolveUrl} from './frame.js';
+import {runLater} from './hooks.js';
+import {discardQueuedReports, postExclusion, queueReport} from './outbox.js';
 
 const MAX_WEAK_FINDING_COUNT = 150;
 const MAX_FINDING_COUNT = 500;
-const MAX_BATCH_LENGTH = MAX_MESSAGE_LENGTH - 2 * MAX_URL_LENGTH;
 // Time for a single-page app to remove the previous route's elements.
 const ROUTE_RENDER_MS = 400;
 // Players load one of these to unlock autoplay or to cancel a download.
@@ -23,116 +19,99 @@ const PLACEHOLDER_PATH = /\/(blank|empty|silence)\.\w+$/i;
 /**
  * @typedef {object} Finding
  * @property {import('../../detection/detectionTypes.js').MediaReport} report
- * @property {string} postedJson
+ * @property {string} postedJson '' while the app does not list it.
  * @property {number} foundAtMs
  * @property {() => boolean} [isPresent] Whether its element still shows it.
- * @property {'current' | 'suspended' | 'carried'} state A navigation suspends
- *   it; it is carried to the new page for as long as it is present.
+ * @property {boolean} isFromEarlierRoute If so, it is listed only while it is present.
  */
 
 /** @type {Map<string, Finding>} By URL key. */
 const findings = new Map();
 const excludedKeys = new Set();
-const changedKeys = new Set();
-let carryTimer = 0;
+let isEverythingExcluded = false;
+let routeRenderTimer = 0;
 
 function toKey(url) {
   const parsedUrl = resolveUrl(url);
   return parsedUrl ? getUrlKey(parsedUrl) : url;
 }
 
-function postInBatches(items, createMessage) {
-  let batch = [];
-  let batchLength = 0;
-  for (const item of items) {
-    const itemLength = JSON.stringify(item).length + 1;
-    const isFull =
-      batch.length === MAX_LIST_LENGTH ||
-      (batch.length > 0 && batchLength + itemLength > MAX_BATCH_LENGTH);
-    if (isFull) {
-      postToApp(createMessage(batch));
-      batch = [];
-      batchLength = 0;
-    }
-    batch.push(item);
-    batchLength += itemLength;
-  }
-  if (batch.length > 0) {
-    postToApp(createMessage(batch));
-  }
-}
-
-const postChanges = isolateErrors(() => {
-  const reports = [];
-  for (const key of changedKeys) {
-    const finding = findings.get(key);
-    const json = finding && JSON.stringify(finding.report);
-    if (finding?.state !== 'suspended' && json !== finding?.postedJson) {
-      finding.postedJson = json;
-      reports.push(finding.report);
-    }
-  }
-  changedKeys.clear();
-  postInBatches(reports, media => ({
-    type: 'mediaFound',
-    frameUrl: getFrameUrl(),
-    userAgent: navigator.userAgent,
-    media,
-  }));
-});
-
-function markChanged(key) {
-  if (changedKeys.size === 0) {
-    Promise.resolve().then(postChanges);
-  }
-  changedKeys.add(key);
-}
-
-function isUnwanted(parsedUrl, {source}) {
+function isListed({isFromEarlierRoute, isPresent}) {
+  // An embedded frame that outlives a navigation keeps what it has found.
   return (
-    source !== 'document' &&
+    !isFromEarlierRoute ||
+    (routeRenderTimer === 0 && (isPresent?.() ?? !isMainFrame()))
+  );
+}
+
+function postIfChanged(finding, key) {
+  const json = isListed(finding) ? JSON.stringify(finding.report) : '';
+  if (json === finding.postedJson) {
+    return;
+  }
+  finding.postedJson = json;
+  if (json) {
+    queueReport(key, finding.report);
+  } else {
+    postExclusion([key], {isPermanent: false});
+  }
+}
+
+function isUnwanted({url, source}) {
+  const parsedUrl = source === 'document' ? null : resolveUrl(url);
+  return (
+    parsedUrl !== null &&
     (isAdUrl(parsedUrl) || PLACEHOLDER_PATH.test(parsedUrl.pathname))
+  );
+}
+
+/** Makes room, if need be, by forgetting a finding that is no longer listed. */
+function reserveFinding(report) {
+  const maxCount = hasStrongEvidence(report)
+    ? MAX_FINDING_COUNT
+    : MAX_WEAK_FINDING_COUNT;
+  return (
+    findings.size < maxCount ||
+    findings.delete(
+      [...findings.keys()].find(key => !findings.get(key).postedJson),
+    )
   );
 }
 
 /**
  * @param {import('../../detection/detectionTypes.js').MediaReport} report
- * @param {() => boolean} [isPresent]
+ * @param {() => boolean} [isPresent] Given when an element holds the media.
  */
 export function reportMedia(report, isPresent) {
-  const parsedUrl = resolveUrl(report.url);
-  const key = parsedUrl ? getUrlKey(parsedUrl) : report.url;
-  if (excludedKeys.has(key) || (parsedUrl && isUnwanted(parsedUrl, report))) {
-    return;
+  const key = toKey(report.url);
+  if (isEverythingExcluded) {
+    excludeMedia([report.url]);
   }
-  const maxCount = hasStrongEvidence(report)
-    ? MAX_FINDING_COUNT
-    : MAX_WEAK_FINDING_COUNT;
-  if (!findings.has(key) && findings.size >= maxCount) {
+  const isRejected =
+    excludedKeys.has(key) ||
+    isUnwanted(report) ||
+    !(findings.has(key) || reserveFinding(report));
+  if (isRejected) {
     return;
   }
 
-  const finding = findings.get(key) ?? {postedJson: '', state: 'current'};
+  const finding = findings.get(key) ?? {postedJson: ''};
+  findings.set(key, finding);
   finding.report = mergeReports(finding.report, omitAbsentFields(report));
   finding.foundAtMs = performance.now();
   if (report.source === 'element' || !finding.isPresent) {
     finding.isPresent = isPresent;
   }
-  // The previous route's player keeps reporting until it is removed.
+  // An element may be left over from the earlier route; a new request is not.
   if (!isPresent) {
-    finding.state = 'current';
+    finding.isFromEarlierRoute = false;
   }
-  findings.set(key, finding);
-  markChanged(key);
+  postIfChanged(finding, key);
 }
 
-function postExclusion(keys, isPermanent) {
+function removeFindings(keys, options) {
   keys.forEach(key => findings.delete(key));
-  postInBatches(keys, urlKeys => ({
-    type: 'mediaExcluded',
-    urlKeys,
-    isPermanent,
-  }));
+  postExclusion(keys, options);
 }
 
 /**
@@ -143,7 +122,13 @@ function postExclusion(keys, isPermanent) {
 export function excludeMedia(urls) {
   const keys = urls.map(toKey).filter(key => !excludedKeys.has(key));
   keys.forEach(key => excludedKeys.add(key));
-  postExclusion(keys, true);
+  removeFindings(keys, {isPermanent: true});
+}
+
+/** Excludes whatever this frame has found or will find. */
+export function excludeAllMedia() {
+  isEverythingExcluded = true;
+  excludeMedia([...findings.values()].map(({report}) => report.url));
 }
 
 /**
@@ -152,45 +137,36 @@ export function excludeMedia(urls) {
  * @param {string[]} urls
  */
 export function withdrawMedia(urls) {
-  postExclusion(urls.map(toKey), false);
+  removeFindings(urls.map(toKey), {isPermanent: false});
 }
 
-// An embedded frame that outlives a navigation keeps what it has found.
-const isStillPresent = ({isPresent}) => isPresent?.() ?? !isMainFrame();
-
-/** Withdraws what was carried over a navigation and has since left the page. */
-export function withdrawDepartedMedia() {
-  const keys = [...findings.keys()].filter(key => {
-    const finding = findings.get(key);
-    return finding.state === 'carried' && !isStillPresent(finding);
-  });
-  postExclusion(keys, false);
-}
-
-function carrySuspendedFindings() {
-  for (const [key, finding] of findings) {
-    if (finding.state === 'suspended' && isStillPresent(finding)) {
-      finding.state = 'carried';
-      markChanged(key);
-    } else if (finding.state === 'suspended') {
-      findings.delete(key);
+/** Lists or withdraws what earlier routes found, by whether it is present now. */
+export function refreshEarlierFindings() {
+  findings.forEach((finding, key) => {
+    if (finding.isFromEarlierRoute) {
+      postIfChanged(finding, key);
     }
-  }
+  });
 }
 
 /**
  * Starts over after a navigation that kept this document, since the app has
  * emptied its list.
  *
- * @param {(finding: Finding) => boolean} belongsToNewPage Selects findings to post again at once.
+ * @param {(finding: Finding) => boolean} belongsToNewRoute
  */
-export function restartReports(belongsToNewPage) {
-  postExclusion([...excludedKeys], true);
-  for (const [key, finding] of findings) {
+export function restartReports(belongsToNewRoute) {
+  clearTimeout(routeRenderTimer);
+  routeRenderTimer = runLater(() => {
+    routeRenderTimer = 0;
+    refreshEarlierFindings();
+  }, ROUTE_RENDER_MS);
+
+  discardQueuedReports();
+  postExclusion([...excludedKeys], {isPermanent: true});
+  findings.forEach((finding, key) => {
+    finding.isFromEarlierRoute = !belongsToNewRoute(finding);
     finding.postedJson = '';
-    finding.state = belongsToNewPage(finding) ? 'current' : 'suspended';
-    markChanged(key);
-  }
-  clearTimeout(carryTimer);
-  carryTimer = runLater(carrySuspendedFindings, ROUTE_RENDER_MS);
+    postIfChanged(finding, key);
+  });
 }

@@ -18,13 +18,27 @@ import {
 
 const IGNORED_TYPE =
   /^(image|font)\/|^audio\/(?!.*mpegurl)|^video\/(mp2t|iso\.segment)|css|event-stream|wasm|ndjson|pdf|zip/i;
+const SIGNATURE_LENGTH = 1024;
+const PLAYLIST_START = /^\s*#EXTM3U/;
+const DASH_START = /<MPD[\s>]/;
+const VAST_START = /<(VAST|(vmap:)?VMAP)[\s>]/;
+// A prefetched page or an error page: its videos are not this page's.
+const HTML_PAGE_START = /^\s*<(!doctype html|html)/i;
 // Boxes that open a fragment of an MP4 stream rather than a whole file.
 const FRAGMENT_START = /^[^]{4}(styp|moof|sidx|emsg|prft)/;
 const FILE_START = /^[^]{4}ftyp(?!avi[fs]|hei[cx]|mif1|M4A)/;
+const MEDIA_STARTS = [
+  PLAYLIST_START,
+  DASH_START,
+  /^WEBVTT/,
+  FRAGMENT_START,
+  FILE_START,
+];
 
 /**
  * @typedef {object} Exchange
  * @property {URL} url As requested.
+ * @property {boolean} isGet A TV can repeat no other request.
  * @property {number} requestIndex
  * @property {string} finalUrl After redirects.
  * @property {string} contentType
@@ -66,8 +80,6 @@ function excludeVastMedia(text) {
   excludeMedia(urls.filter(Boolean));
 }
 
-const isInitSegment = text => text.includes('mvex') && !text.includes('moof');
-
 /**
  * Handles a successful response whose body is not read.
  *
@@ -75,11 +87,42 @@ const isInitSegment = text => text.includes('mvex') && !text.includes('moof');
  */
 export function inspectHeaders(exchange) {
   const {url, contentType} = exchange;
-  const format = getFormat(exchange);
+  const format = exchange.isGet ? getFormat(exchange) : undefined;
   if (isManifestFormat(format)) {
     reportManifestRequest(url, format);
   } else if (format && !IGNORED_TYPE.test(contentType) && !isSegment(url)) {
     addFile(exchange, format);
+  }
+}
+
+function inspectMp4(exchange, start) {
+  const {url} = exchange;
+  const isInitSegment = start.includes('mvex') && !start.includes('moof');
+  if (FRAGMENT_START.test(start) || isInitSegment) {
+    // Android reports the request if its URL looks like a video file.
+    excludeMedia(getFormatFromUrl(url) ? [url.href] : []);
+  } else if (!isSegment(url)) {
+    addFile(exchange, 'mp4');
+  }
+}
+
+function inspectMediaBody(exchange, text) {
+  const start = text.slice(0, SIGNATURE_LENGTH);
+  if (PLAYLIST_START.test(start)) {
+    const isChannelList =
+      text.includes('#EXTINF:-1') && !text.includes('#EXT-X-');
+    if (!isChannelList) {
+      addPlaylist(exchange, text);
+    }
+  } else if (DASH_START.test(start)) {
+    addDashManifest(exchange, text);
+  } else if (start.startsWith('WEBVTT')) {
+    // Seek-bar thumbnails and HLS subtitle segments are WebVTT too.
+    if (!/#xywh=|X-TIMESTAMP-MAP/.test(start)) {
+      addFetchedSubtitle(exchange.url);
+    }
+  } else {
+    inspectMp4(exchange, text);
   }
 }
 
@@ -88,31 +131,17 @@ export function inspectHeaders(exchange) {
  * @param {string} text The body; for a binary body, its start.
  */
 export function inspectBody(exchange, text) {
-  const start = text.slice(0, 1024);
-  if (/^\s*#EXTM3U/.test(start)) {
-    // Without HLS tags, it is a list of channels.
-    if (text.includes('#EXT-X-') || !text.includes('#EXTINF:-1')) {
-      addPlaylist(exchange, text);
+  const start = text.slice(0, SIGNATURE_LENGTH);
+  if (MEDIA_STARTS.some(pattern => pattern.test(start))) {
+    if (exchange.isGet) {
+      inspectMediaBody(exchange, text);
     }
-  } else if (/<MPD[\s>]/.test(start)) {
-    addDashManifest(exchange, text);
-  } else if (/<(VAST|(vmap:)?VMAP)[\s>]/.test(start)) {
+  } else if (VAST_START.test(start)) {
     excludeVastMedia(text);
-  } else if (start.startsWith('WEBVTT')) {
-    if (!/#xywh=|X-TIMESTAMP-MAP/.test(start)) {
-      addFetchedSubtitle(exchange.url);
-    }
-  } else if (FILE_START.test(start) || FRAGMENT_START.test(start)) {
-    if (FRAGMENT_START.test(start) || isInitSegment(text)) {
-      excludeMedia(getFormatFromUrl(exchange.url) ? [exchange.url.href] : []);
-    } else if (!isSegment(exchange.url)) {
-      addFile(exchange, 'mp4');
-    }
-  } else if (/^\s*<(!doctype html|html)/i.test(start)) {
-    // A prefetched page or an error page: its videos are not this page's.
-  } else {
+  } else if (!HTML_PAGE_START.test(start)) {
     findMediaInText(text).forEach(report => reportMedia(report));
-    if (!/^\s*[[{<]/.test(start)) {
+    const isJsonOrXml = /^\s*[[{<]/.test(start);
+    if (!isJsonOrXml) {
       inspectHeaders(exchange);
     }
   }

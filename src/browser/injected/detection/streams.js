@@ -1,15 +1,23 @@
 // The manifests and files that the page's own code has downloaded. One of them
 // is what a `blob:` player plays.
 import {
+  getKeyDirectory,
   getUrlKey,
   isManifestFormat,
   isSegmentUrl,
 } from '../../detection/mediaUrls.js';
-import {MAX_LIST_LENGTH} from '../../detection/protocol.js';
+
 import {resolveUrl} from './frame.js';
 import {excludeMedia, reportMedia} from './reporter.js';
 
 const MAX_STREAM_COUNT = 100;
+const MAX_URI_COUNT = 200;
+const MAX_SEGMENT_PATTERN_COUNT = 1000;
+const RENDITION_URI =
+  /^#EXT-X-(?:MEDIA|I-FRAME-STREAM-INF):.*?\bURI="([^"]+)"|^([^#\s].*)/gm;
+// Segments with any other extension are known by their names.
+const FILE_LIKE_SEGMENT_URI =
+  /^#EXT-X-MAP:.*?\bURI="([^"]+)"|^([^#\s].*\.(?:mp4|m4v|webm)\b.*)/gm;
 const DURATION_TOLERANCE_SEC = 1.5;
 
 /**
@@ -24,7 +32,11 @@ const DURATION_TOLERANCE_SEC = 1.5;
 
 /** @type {Map<string, Stream>} By URL key; variants are not included. */
 const streams = new Map();
+// The keys of known segments, with their numbers masked.
+const segmentPatterns = new Set();
 let hasMediaSource = false;
+
+const maskNumbers = key => key.replace(/\d+/g, '0');
 
 const listStreams = () => [...streams.values()];
 const findMaster = key =>
@@ -57,15 +69,18 @@ function findAll(text, pattern) {
   return groups;
 }
 
-function getChildKeys(text, baseUrl) {
-  return findAll(
-    text,
-    /^#EXT-X-(?:MEDIA|I-FRAME-STREAM-INF):.*?\bURI="([^"]+)"|^([^#\s].*)/gm,
-  )
-    .slice(0, MAX_LIST_LENGTH)
+function findUriKeys(text, pattern, baseUrl) {
+  return findAll(text, pattern)
+    .slice(0, MAX_URI_COUNT)
     .map(uri => resolveUrl(uri, baseUrl))
     .filter(Boolean)
     .map(getUrlKey);
+}
+
+function addSegmentPattern(key) {
+  if (segmentPatterns.size < MAX_SEGMENT_PATTERN_COUNT) {
+    segmentPatterns.add(maskNumbers(key));
+  }
 }
 
 /** Records that the page feeds a player through Media Source Extensions. */
@@ -88,12 +103,13 @@ export function isKnownStream(url) {
  */
 export function addPlaylist({url, finalUrl, requestIndex}, text) {
   if (text.includes('#EXT-X-STREAM-INF')) {
-    const childKeys = getChildKeys(text, finalUrl);
+    const childKeys = findUriKeys(text, RENDITION_URI, finalUrl);
     childKeys.forEach(key => streams.delete(key));
     addStream(url, requestIndex, {format: 'hls', childKeys});
     return;
   }
 
+  findUriKeys(text, FILE_LIKE_SEGMENT_URI, finalUrl).forEach(addSegmentPattern);
   const isComplete = /#EXT-X-(ENDLIST|PLAYLIST-TYPE:VOD)/.test(text);
   const durationSec = isComplete
     ? findAll(text, /^#EXTINF:([\d.]+)/gm).reduce(
@@ -126,21 +142,19 @@ export function addDashManifest({url, requestIndex}, text) {
   });
 }
 
-const maskNumbers = key => key.replace(/\d+/g, '0');
-const segmentPatterns = new Set();
-
 /**
  * @param {URL} url A video file that the page's code requested.
  * @returns {boolean}
  */
 export function isSegment(url) {
-  const isStreaming =
-    hasMediaSource &&
-    listStreams().some(({format}) => isManifestFormat(format));
+  const key = getUrlKey(url);
+  const isInStream = listStreams().some(
+    stream =>
+      (hasMediaSource && isManifestFormat(stream.format)) ||
+      (stream.format === 'dash' && key.startsWith(getKeyDirectory(stream.key))),
+  );
   return (
-    isStreaming ||
-    isSegmentUrl(url) ||
-    segmentPatterns.has(maskNumbers(getUrlKey(url)))
+    isInStream || isSegmentUrl(url) || segmentPatterns.has(maskNumbers(key))
   );
 }
 
@@ -156,7 +170,7 @@ export function addFile({url, requestIndex}, format) {
   );
   // Files that differ only by a number, fed to a player, are its segments.
   if (hasMediaSource && sibling) {
-    segmentPatterns.add(maskNumbers(key));
+    addSegmentPattern(key);
     streams.delete(sibling.key);
     excludeMedia([sibling.url, url.href]);
   } else {

@@ -37,7 +37,7 @@ function collectText(element, content) {
 function createPattern(query) {
   const source = query
     .replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-    .replace(/\s+/g, '\\s+');
+    .replace(/[\s\0]+/g, '\\s+');
   return new RegExp(source, 'gi');
 }
 
