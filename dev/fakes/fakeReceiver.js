@@ -1,3 +1,4 @@
+import {CAST_CAPABILITIES} from '../../src/receivers/google-cast/castProtocol.js';
 import {ReceiverError} from '../../src/receivers/ReceiverError.js';
 import {
   hasActiveMedia,
@@ -14,18 +15,6 @@ export const FAKE_RECEIVER_INFO = {
   protocol: 'googleCast',
   isAudioOnly: false,
   endpoint: {host: '192.168.1.20'},
-};
-
-const DEFAULT_CAPABILITIES = {
-  video: true,
-  rate: true,
-  tracks: true,
-  subtitleStyle: true,
-  volume: true,
-  queue: true,
-  hls: true,
-  requiresCors: true,
-  subtitleFormat: 'vtt',
 };
 
 /**
@@ -53,7 +42,7 @@ export function createFakeReceiver({delayMs = 300} = {}) {
     if (!playersById.has(id)) {
       const newPlayer = new FakePlayer({
         capabilities: {
-          ...DEFAULT_CAPABILITIES,
+          ...CAST_CAPABILITIES,
           video: !isAudioOnly,
           ...overrides.capabilities,
         },

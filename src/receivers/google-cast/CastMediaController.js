@@ -51,7 +51,11 @@ export class CastMediaController {
     this.#detailedErrorCode = null;
 
     const controller = new AbortController();
-    const load = {requestId, cancel: () => controller.abort()};
+    const load = {
+      requestId,
+      replacedSessionId: this.#session?.id,
+      cancel: () => controller.abort(),
+    };
     this.#pendingLoad = load;
     const outcome = this.#channel.waitForPayload(
       () => Boolean(load.isComplete || load.error),
@@ -138,13 +142,15 @@ export class CastMediaController {
 
   // Until its reply arrives, a status may describe the media that a LOAD replaces.
   #advanceLoad(load, isLoadReply) {
-    const {state} = this.#session;
+    const {id, state} = this.#session;
     load.hasReply ||= isLoadReply;
     load.isAccepted ||= isLoadReply || state === 'loading';
     if (!load.hasReply || STARTING_STATES.includes(state)) {
       return;
     }
-    if (state === 'error' || (state === 'idle' && !isLoadReply)) {
+    const isStopped =
+      state === 'idle' && !isLoadReply && id !== load.replacedSessionId;
+    if (state === 'error' || isStopped) {
       this.#failLoad(load, this.#createLoadError(`state ${state}`));
     } else if (!this.#session.media) {
       this.pollStatus();

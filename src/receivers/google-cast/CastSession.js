@@ -7,23 +7,13 @@ import {CastChannel} from './CastChannel.js';
 import {CastMediaController} from './CastMediaController.js';
 import {createTextTrackStyle} from './castMediaRequests.js';
 import {
+  CAST_CAPABILITIES,
   DEFAULT_MEDIA_RECEIVER_APP_ID,
   ERROR_TYPES,
   NAMESPACES,
   PLATFORM_ID,
   toObjectList,
 } from './castProtocol.js';
-
-const CAST_CAPABILITIES = {
-  rate: true,
-  tracks: true,
-  subtitleStyle: true,
-  volume: true,
-  queue: true,
-  hls: true,
-  requiresCors: true,
-  subtitleFormat: 'vtt',
-};
 
 const findMediaApp = payload =>
   toObjectList(payload.status?.applications).find(

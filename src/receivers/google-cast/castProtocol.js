@@ -1,5 +1,17 @@
 export const DEFAULT_MEDIA_RECEIVER_APP_ID = 'CC1AD845';
 
+/** What the Default Media Receiver can do on any device. */
+export const CAST_CAPABILITIES = {
+  rate: true,
+  tracks: true,
+  subtitleStyle: true,
+  volume: true,
+  queue: true,
+  hls: true,
+  requiresCors: true,
+  subtitleFormat: 'vtt',
+};
+
 /** The destination of messages for the device rather than for an application. */
 export const PLATFORM_ID = 'receiver-0';
 
