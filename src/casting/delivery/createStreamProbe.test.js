@@ -176,6 +176,14 @@ describe('failure', () => {
       await probe.probeStream(fixture.createWebItem('/silent')),
     ).toMatchObject({errorCode: 'streamUnreachable', isTimedOut: true});
   });
+
+  test('a fetch that ignores its abort signal still times out', async () => {
+    const platform = {...fixture.platform, fetch: () => new Promise(() => {})};
+    const probe = createStreamProbe({platform, timeoutMs: 20});
+    const result = await probe.probeStream(fixture.createWebItem('/clip.mp4'));
+
+    expect(result.isTimedOut).toBe(true);
+  });
 });
 
 describe('cache', () => {

@@ -3,10 +3,9 @@ import {hasM3uHeader} from '../../formats/hls.js';
 import {parseHttpUrl} from '../../utils/urls.js';
 import {DeliveryError} from '../DeliveryError.js';
 import {createRequestHeaders} from './createRequestHeaders.js';
-import {readBody} from './readBody.js';
+import {fetchHop, readBody, runWithTimeout} from './download.js';
 
 const MAX_REDIRECT_COUNT = 8;
-const DOWNLOAD_TIMEOUT_MS = 15_000;
 const MAX_PLAYLIST_BYTES = 8 * 1024 * 1024;
 const REDIRECT_STATUSES = new Set([301, 302, 303, 307, 308]);
 const EXPIRED_STATUSES = new Set([401, 403, 404, 410]);
@@ -117,45 +116,18 @@ export function createOriginClient({
    * @param {Record<string, string>} [extraHeaders]
    * @returns {Promise<OriginDownload>}
    */
-  async function download(url, maxBytes, extraHeaders = {}) {
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    const timer = setTimeout(abort, DOWNLOAD_TIMEOUT_MS);
-    signal?.addEventListener('abort', abort);
-    if (signal?.aborted) {
-      abort();
-    }
-
-    async function sendRequest(hopUrl, headers) {
-      const fetchResponse = await platform.fetch(hopUrl, {
-        // Keeps live playlists fresh, and private ones out of the disk cache.
-        headers: {...headers, 'cache-control': 'no-cache, no-store'},
-        credentials: 'omit',
-        redirect: 'manual',
-        signal: controller.signal,
-      });
-      return {
-        fetchResponse,
-        status: fetchResponse.status,
-        headers: readHeaders(fetchResponse),
-      };
-    }
-
-    try {
+  function download(url, maxBytes, extraHeaders = {}) {
+    return runWithTimeout(signal, async requestSignal => {
       const {fetchResponse, ...response} = await open(
         url,
         extraHeaders,
-        sendRequest,
+        (hopUrl, headers) => fetchHop(platform, hopUrl, headers, requestSignal),
       );
       const body = await readBody(fetchResponse, maxBytes).catch(
         throwUnreachable,
       );
       return {...response, ...body};
-    } finally {
-      clearTimeout(timer);
-      signal?.removeEventListener('abort', abort);
-      abort();
-    }
+    });
   }
 
   /**
@@ -175,12 +147,4 @@ export function createOriginClient({
   }
 
   return {open, download, downloadPlaylist};
-}
-
-function readHeaders(fetchResponse) {
-  const headers = {};
-  fetchResponse.headers.forEach((value, name) => {
-    headers[name] = headers[name] ? `${headers[name]}, ${value}` : value;
-  });
-  return headers;
 }

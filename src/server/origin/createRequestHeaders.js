@@ -1,3 +1,5 @@
+import {getBasicAuthorization} from '../../utils/basicAuthorization.js';
+
 // Some CDNs refuse the default user agent of an HTTP library.
 const DEFAULT_USER_AGENT =
   'Mozilla/5.0 (X11; Linux armv7l) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/120.0.0.0 Safari/537.36 CrKey/1.56.500000';
@@ -24,14 +26,6 @@ function normalizeHeaders(headers) {
       .map(([name, value]) => [name.toLowerCase(), value])
       .filter(([name]) => !TRANSPORT_HEADER.test(name)),
   );
-}
-
-function getBasicAuthorization({username, password}) {
-  const bytes = `${username}:${password}`.replace(
-    /%([0-9a-f]{2})/gi,
-    (_, hex) => String.fromCharCode(parseInt(hex, 16)),
-  );
-  return username ? `Basic ${btoa(bytes)}` : undefined;
 }
 
 const getCookieName = cookie => cookie.split('=')[0];
