@@ -70,6 +70,10 @@ function createFakeSystem() {
   const system = {
     settingsOpenCount: 0,
     externalUrls: [],
+    colorScheme: 'system',
+    setColorScheme(scheme) {
+      system.colorScheme = scheme;
+    },
     async openSettings() {
       system.settingsOpenCount += 1;
     },

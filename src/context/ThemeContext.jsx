@@ -1,4 +1,4 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useEffect} from 'react';
 import {useColorScheme} from 'react-native';
 import {useStore} from 'zustand';
 import {COLORS_BY_SCHEME} from '../theme/colors.js';
@@ -14,9 +14,12 @@ const AppSchemeContext = createContext('light');
 
 /** Provides the scheme chosen in Settings. */
 export function ThemeProvider({children}) {
-  const {settings} = useServices();
+  const {platform, settings} = useServices();
   const preference = useStore(settings.store, state => state.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useEffect(() => {
+    platform.system.setColorScheme(preference);
+  }, [platform, preference]);
   return (
     <AppSchemeContext
       value={preference === 'system' ? systemScheme : preference}>

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
-import {Linking, Platform} from 'react-native';
+import {Appearance, Linking, Platform} from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import {createCastReceiver} from '../receivers/createCastReceiver.js';
 import {createAppStateStore} from './appState.js';
@@ -58,6 +58,8 @@ export function createPhonePlatform() {
     system: {
       openSettings: () => Linking.openSettings(),
       openExternalUrl: url => Linking.openURL(url),
+      setColorScheme: scheme =>
+        Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     },
     components: {WebView, BlurView, LinearGradient},
   };

@@ -128,6 +128,7 @@
  * @typedef {object} System
  * @property {() => Promise<void>} openSettings Opens the app's page in the phone's settings.
  * @property {(url: string) => Promise<void>} openExternalUrl Rejects when no app handles `url`.
+ * @property {(scheme: 'system' | 'light' | 'dark') => void} setColorScheme For native dialogs, keyboards and web pages.
  */
 
 /**

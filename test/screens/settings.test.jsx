@@ -59,3 +59,13 @@ test('clears only the selected kind of data', async () => {
   await selectTab('Browser');
   expect(await screen.findByRole('button', {name: 'Films'})).toBeOnTheScreen();
 });
+
+test('applies the chosen theme to native views', async () => {
+  const {platform} = await renderApp();
+  await selectTab('Settings');
+
+  await selectTab('Dark');
+
+  await waitUntil(() => platform.system.colorScheme !== 'system');
+  expect(platform.system.colorScheme).toBe('dark');
+});
