@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {AppTextInput} from '../../components/AppTextInput.jsx';
 import {Button} from '../../components/Button.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
@@ -6,6 +6,9 @@ import {useTheme} from '../../context/ThemeContext.jsx';
 import {MAX_BAR_FONT_SCALE, space} from '../../theme/tokens.js';
 import {ADDRESS_PLACEHOLDER} from './AddressBar.jsx';
 import {HeaderBar, HeaderField} from './HeaderBar.jsx';
+
+// The 'url' keyboard of iOS has no space bar.
+const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'web-search' : 'url';
 
 /**
  * @param {object} props
@@ -34,7 +37,7 @@ export function AddressEditor({
           placeholder={ADDRESS_PLACEHOLDER}
           placeholderTextColor={colors[hintColor]}
           autoComplete="off"
-          keyboardType="web-search"
+          keyboardType={KEYBOARD_TYPE}
           enterKeyHint="go"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           value={text}
