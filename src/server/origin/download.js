@@ -1,3 +1,4 @@
+import {concatBytes} from '../../utils/byteChunks.js';
 import {DeliveryError} from '../DeliveryError.js';
 
 const DOWNLOAD_TIMEOUT_MS = 15_000;
@@ -77,15 +78,8 @@ export async function readBody(response, maxBytes) {
     chunks.push(value);
     byteCount += value.length;
   }
-
-  const bytes = new Uint8Array(byteCount);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
   return {
-    bytes: bytes.subarray(0, maxBytes),
+    bytes: concatBytes(chunks).subarray(0, maxBytes),
     isTruncated: byteCount > maxBytes,
   };
 }
