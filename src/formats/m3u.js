@@ -1,16 +1,14 @@
 import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {concatBytes, splitBytes, joinHeadChunks} from '../utils/byteChunks.js';
 import {createTimeSlicer} from '../utils/timing.js';
-import {detectEncoding} from './decodeText.js';
 import {FormatError} from './FormatError.js';
 import {M3uReader} from './m3uReader.js';
+import {BLOCK_BYTES, decodeBlocks} from './m3uText.js';
 
 export {MAX_CHANNEL_COUNT} from './m3uReader.js';
 export const MAX_PLAYLIST_BYTES = 20 * 1024 * 1024;
 
 const BOM_BYTES = 3;
-const BLOCK_BYTES = 64 * 1024;
-const DETECTION_RANGE_BYTES = 2 * 1024 * 1024;
 
 /**
  * @typedef {object} M3uPlaylist
@@ -30,18 +28,6 @@ export function assertPlaylistSize(byteCount) {
   }
 }
 
-/** Searches range by range, because one pass over 20 MB blocks the thread. */
-async function findEncoding(bytes, yieldIfDue) {
-  for (const range of splitBytes(bytes, DETECTION_RANGE_BYTES)) {
-    const encoding = detectEncoding(range);
-    await yieldIfDue();
-    if (encoding !== 'ASCII') {
-      return encoding;
-    }
-  }
-  return 'utf-8';
-}
-
 /**
  * Parses a channel playlist, yielding to the event loop as it goes.
  *
@@ -53,13 +39,11 @@ async function findEncoding(bytes, yieldIfDue) {
 export async function parseM3u(bytes, {baseUrl} = {}) {
   assertPlaylistSize(bytes.length);
   const yieldIfDue = createTimeSlicer();
-  const decoder = new TextDecoder(await findEncoding(bytes, yieldIfDue));
   const reader = new M3uReader(baseUrl);
-  for (const block of splitBytes(bytes, BLOCK_BYTES)) {
-    reader.pushText(decoder.decode(block, {stream: true}));
+  for (const text of decodeBlocks(bytes)) {
+    reader.pushText(text);
     await yieldIfDue();
   }
-  reader.pushText(decoder.decode());
   return reader.finish();
 }
 

@@ -28,7 +28,44 @@ const FIELD_BY_ATTRIBUTE = new Map([
   ['tvg-url', 'epgUrl'],
 ]);
 
-// A playlist repeats a few names, and a regular expression is slow on Hermes.
+// Some providers put a comma before an attribute.
+const ATTRIBUTE_START = ' ?(?:tvg-[a-z]+|group-title)=';
+const TITLE_COMMA = new RegExp(`,(?!${ATTRIBUTE_START})`, 'g');
+const USED_NAMES = [...FIELD_BY_ATTRIBUTE.keys()].join('|');
+
+// Every part is optional, so a match never backtracks far. It reads what is in
+// the usual order and spelling, then the title and the URL if they come next.
+const USUAL_RUN = new RegExp(
+  [
+    '(?:#EXTINF:-?\\d+)?',
+    ...['tvg-id', 'tvg-name', 'tvg-logo', 'group-title'].map(
+      name => `(?: ${name}="([^"\\n]*)")?`,
+    ),
+    `(?: (?!(?:${USED_NAMES})=)[a-z-]+="[^"\\n]*")*`,
+    `(?: ?,(?!${ATTRIBUTE_START})([^\\n]*)\\n(?:(https?://[^\\n|]*)\\n)?)?`,
+  ].join(''),
+  'y',
+);
+
+/**
+ * @typedef {Record<'title' | 'tvgId' | 'tvgName' | 'logoUrl' | 'group' | 'referer' | 'userAgent' | 'epgUrl', string>} EntryFields
+ *   '' for what the line lacks.
+ */
+
+const createFields = () => ({
+  title: '',
+  tvgId: '',
+  tvgName: '',
+  logoUrl: '',
+  group: '',
+  referer: '',
+  userAgent: '',
+  epgUrl: '',
+  url: '',
+  endIndex: 0,
+});
+
+// A playlist repeats a few names.
 const fieldByRawName = new Map();
 
 /** @returns {string} '' for an attribute that the app does not use. */
@@ -40,6 +77,11 @@ function resolveField(rawName) {
   }
   fieldByRawName.set(rawName, field);
   return field;
+}
+
+function findTitleComma(line, startIndex) {
+  TITLE_COMMA.lastIndex = startIndex;
+  return TITLE_COMMA.test(line) ? TITLE_COMMA.lastIndex - 1 : -1;
 }
 
 /** @returns {number} -1 when the closing `quote` is missing. */
@@ -55,22 +97,12 @@ function findValueEnd(line, startIndex, quote) {
  *
  * @param {string} line
  * @param {number} startIndex The index after the tag.
- * @returns {Record<'title' | 'tvgId' | 'tvgName' | 'logoUrl' | 'group' | 'referer' | 'userAgent' | 'epgUrl', string>}
- *   '' for what the line lacks.
+ * @returns {EntryFields}
  */
 export function readAttributes(line, startIndex) {
-  const fields = {
-    title: '',
-    tvgId: '',
-    tvgName: '',
-    logoUrl: '',
-    group: '',
-    referer: '',
-    userAgent: '',
-    epgUrl: '',
-  };
+  const fields = createFields();
   let index = startIndex;
-  let commaIndex = line.indexOf(',', index);
+  let commaIndex = findTitleComma(line, index);
   let equalsIndex = line.indexOf('=', index);
 
   while (equalsIndex !== -1 && (equalsIndex < commaIndex || commaIndex < 0)) {
@@ -104,7 +136,7 @@ export function readAttributes(line, startIndex) {
     }
     index = valueEnd;
     if (commaIndex !== -1 && commaIndex < index) {
-      commaIndex = line.indexOf(',', index);
+      commaIndex = findTitleComma(line, index);
     }
     equalsIndex = commaIndex === index + 1 ? -1 : line.indexOf('=', index);
   }
@@ -113,4 +145,36 @@ export function readAttributes(line, startIndex) {
     fields.title = line.slice(commaIndex + 1).trim();
   }
   return fields;
+}
+
+/**
+ * The fast path of `readAttributes`, for an `#EXTINF` line with lowercase,
+ * double-quoted attributes. Also reads a plain HTTP URL on the next line.
+ *
+ * @param {string} text Lines that end in `\n`.
+ * @param {number} startIndex The start of the `#EXTINF` line.
+ * @returns {(EntryFields & {url: string, endIndex: number}) | null}
+ *   Null for any other spelling. `url` is '' when it was not read.
+ */
+export function readUsualEntry(text, startIndex) {
+  const fields = createFields();
+  let index = startIndex;
+  for (;;) {
+    USUAL_RUN.lastIndex = index;
+    const match = USUAL_RUN.exec(text);
+    if (match[0] === '') {
+      return null;
+    }
+    index = USUAL_RUN.lastIndex;
+    fields.tvgId = match[1]?.trim() ?? fields.tvgId;
+    fields.tvgName = match[2]?.trim() ?? fields.tvgName;
+    fields.logoUrl = match[3]?.trim() ?? fields.logoUrl;
+    fields.group = match[4]?.trim() ?? fields.group;
+    if (match[5] !== undefined) {
+      fields.title = match[5].trim();
+      fields.url = match[6]?.trim() ?? '';
+      fields.endIndex = index;
+      return fields;
+    }
+  }
 }

@@ -1,5 +1,5 @@
 import {FormatError} from './FormatError.js';
-import {readAttributes} from './m3uAttributes.js';
+import {readAttributes, readUsualEntry} from './m3uAttributes.js';
 import {
   addHeader,
   extractHeaderSuffix,
@@ -45,8 +45,8 @@ function createHeaderError(text) {
 /** @returns {string | null} Null when `text` is relative and cannot be resolved. */
 function resolveUrl(text, baseUrl) {
   if (
-    text.startsWith('http://') ||
     text.startsWith('https://') ||
+    text.startsWith('http://') ||
     ABSOLUTE_URL.test(text)
   ) {
     return text;
@@ -58,11 +58,10 @@ function resolveUrl(text, baseUrl) {
   }
 }
 
-function splitLines(text) {
-  return text.includes('\r')
-    ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n')
-    : text.split('\n');
-}
+const normalizeLineEndings = text =>
+  text.includes('\r')
+    ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n')
+    : text;
 
 const getFileName = url => url.split(/[?#]/)[0].split(/[/@]/).findLast(Boolean);
 
@@ -78,6 +77,7 @@ export class M3uReader {
   hasHeader = false;
   lineNumber = 0;
   incompleteLine = '';
+  endsInCarriageReturn = false;
   entry = null;
   entryLineNumber = 0;
   entryHeaders = {};
@@ -89,15 +89,21 @@ export class M3uReader {
     this.baseUrl = baseUrl;
   }
 
-  /** @param {string} text The next piece; it may end anywhere. */
-  pushText(text) {
-    const joined = this.incompleteLine + text;
-    // A final CR may be the first half of a CRLF.
-    const heldBack = joined.endsWith('\r') ? '\r' : '';
-    const lines = splitLines(heldBack ? joined.slice(0, -1) : joined);
-    this.incompleteLine = lines.pop() + heldBack;
-    for (let index = 0; index < lines.length; index += 1) {
-      this.readLine(lines[index]);
+  /** @param {string} piece The next part of the text; it may end anywhere. */
+  pushText(piece) {
+    const text = normalizeLineEndings(piece);
+    const isCrlfSplit = this.endsInCarriageReturn && piece.startsWith('\n');
+    const startIndex = isCrlfSplit ? 1 : 0;
+    if (piece !== '') {
+      this.endsInCarriageReturn = piece.endsWith('\r');
+    }
+    // Only the first line is joined to the previous piece, to avoid a long copy.
+    const lineEnd = text.indexOf('\n', startIndex);
+    if (lineEnd === -1) {
+      this.incompleteLine += text.slice(startIndex);
+    } else {
+      this.readLine(this.incompleteLine + text.slice(startIndex, lineEnd));
+      this.incompleteLine = text.slice(this.readLines(text, lineEnd + 1));
     }
     if (!this.hasHeader && /^\s*[^\s#]/.test(this.incompleteLine)) {
       throw createHeaderError(this.incompleteLine.trim());
@@ -115,9 +121,37 @@ export class M3uReader {
     if (!this.hasHeader) {
       throw createHeaderError('');
     }
-    this.skipOpenEntry();
+    this.openEntry(null);
     const {channels, epgUrl, skippedCount, skippedEntries} = this;
     return {channels, epgUrl, skippedCount, skippedEntries};
+  }
+
+  /** @returns {number} The index after the last complete line. */
+  readLines(text, startIndex) {
+    const endIndex = text.lastIndexOf('\n') + 1;
+    let index = startIndex;
+    while (index < endIndex) {
+      const entry =
+        this.hasHeader && text.charCodeAt(index) === HASH
+          ? readUsualEntry(text, index)
+          : null;
+      if (entry === null) {
+        const lineEnd = text.indexOf('\n', index);
+        this.readLine(text.slice(index, lineEnd));
+        index = lineEnd + 1;
+        continue;
+      }
+      this.lineNumber += 1;
+      if (this.entry !== null || entry.url === '') {
+        this.openEntry(entry);
+      }
+      if (entry.url !== '') {
+        this.lineNumber += 1;
+        this.addChannel(entry.url, entry);
+      }
+      index = entry.endIndex;
+    }
+    return index;
   }
 
   readLine(rawLine) {
@@ -139,10 +173,14 @@ export class M3uReader {
     if (!this.hasHeader) {
       throw createHeaderError(line);
     }
+    this.openEntry(readAttributes(line, ENTRY_TAG.length));
+  }
+
+  openEntry(entry) {
     if (this.entry !== null) {
-      this.skipOpenEntry();
+      this.reportSkip('missingUrl');
     }
-    this.entry = readAttributes(line, ENTRY_TAG.length);
+    this.entry = entry;
     this.entryLineNumber = this.lineNumber;
   }
 
@@ -199,12 +237,11 @@ export class M3uReader {
       this.reportSkip('invalidUrl');
       return;
     }
-    this.addChannel(url, this.entry ?? readAttributes('', 0), headers);
-    this.entry = null;
-    this.entryHeaders = {};
+    this.addChannel(url, this.entry ?? readAttributes('', 0));
   }
 
-  addChannel(url, entry, headers) {
+  addChannel(url, entry) {
+    const headers = this.entryHeaders;
     if (this.channels.length === MAX_CHANNEL_COUNT) {
       throw new FormatError(
         'tooManyChannels',
@@ -229,12 +266,8 @@ export class M3uReader {
       tvgName: entry.tvgName || null,
       headers,
     });
-  }
-
-  skipOpenEntry() {
-    if (this.entry !== null) {
-      this.reportSkip('missingUrl');
-    }
+    this.entry = null;
+    this.entryHeaders = {};
   }
 
   reportSkip(reason) {

@@ -30,13 +30,12 @@ export class Schedule {
       return null;
     }
     const isEarlier = start < this.fromMs;
-    const isLatestEarlier = isEarlier && start > this.latestEarlierStart;
-    if (isLatestEarlier) {
+    if (isEarlier && start > this.latestEarlierStart) {
       this.latestEarlierStart = start;
       this.earlierOpenProgramme = null;
     }
     const isOpen = stop === null;
-    if (isOpen ? isEarlier && !isLatestEarlier : stop <= this.fromMs) {
+    if (isOpen ? start < this.latestEarlierStart : stop <= this.fromMs) {
       return null;
     }
 

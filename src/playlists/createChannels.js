@@ -6,8 +6,10 @@ import {
   selectChannels,
 } from './channelIndex.js';
 
+const VIDEO_FILE_URL = /\.(mp4|m4v|mov|mkv|avi|webm)(\?|$)/i;
+
 /**
- * The type and liveness of the stream are left to delivery's probe.
+ * Delivery's probe finds the type, and corrects `isLive` where it can tell.
  *
  * @param {string} playlistId
  * @param {import('./playlistTypes.js').Channel} channel
@@ -21,6 +23,7 @@ export function createChannelItem(playlistId, channel, filter = {}) {
     uri: channel.url,
     title: channel.name,
     artUrl: channel.logoUrl,
+    isLive: !VIDEO_FILE_URL.test(channel.url),
     headers: channel.headers,
     channel: {
       playlistId,

@@ -27,8 +27,14 @@ export function formatDay(timeMs, nowMs) {
   );
 }
 
-export const formatAirTime = ({start, stop}) =>
-  `${formatTimeOfDay(start)} – ${formatTimeOfDay(stop)}`;
+/** @returns {string} Such as `21:00 – 22:30` or `9:00 – 10:30 PM`. */
+export function formatAirTime({start, stop}) {
+  const startText = formatTimeOfDay(start);
+  const stopText = formatTimeOfDay(stop);
+  const [dayPeriod] = /\D*$/.exec(startText);
+  const sharedLength = stopText.endsWith(dayPeriod) ? dayPeriod.length : 0;
+  return `${startText.slice(0, startText.length - sharedLength)} – ${stopText}`;
+}
 
 export const getProgrammeTitle = ({title}) => title || 'Untitled programme';
 

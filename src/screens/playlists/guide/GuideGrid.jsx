@@ -18,7 +18,7 @@ import {
 } from './timeline.js';
 import {TimeRuler} from './TimeRuler.jsx';
 
-const NOW_LINE_MARGIN = 0.75 * TICK_WIDTH;
+const MIN_NOW_MARGIN_TICKS = 0.1;
 const OVERSCAN_WIDTH = 3 * TICK_WIDTH;
 const NOW_BUTTON_CLEARANCE = 72;
 
@@ -40,15 +40,16 @@ export function GuideGrid({channels, guide, nowMs, listKey, ...rowHandlers}) {
   const scrollOffset = useScrollOffset(scrollRef);
   const [timeline] = useState(() => createTimeline(nowMs));
   const nowOffset = timeline.getOffset(nowMs);
-  // Rounded to half hours, so that scrolling re-renders the rows rarely.
-  const [firstTickIndex, setFirstTickIndex] = useState(
-    Math.floor((nowOffset - NOW_LINE_MARGIN) / TICK_WIDTH),
+  const nowTickIndex = Math.floor(
+    nowOffset / TICK_WIDTH - MIN_NOW_MARGIN_TICKS,
   );
+  // Rounded to half hours, so that scrolling re-renders the rows rarely.
+  const [firstTickIndex, setFirstTickIndex] = useState(nowTickIndex);
   const visibleFrom = firstTickIndex * TICK_WIDTH;
   const visibleTo = visibleFrom + viewportWidth + TICK_WIDTH;
 
   const scrollToNow = animated =>
-    scrollRef.current?.scrollTo({x: nowOffset - NOW_LINE_MARGIN, animated});
+    scrollRef.current?.scrollTo({x: nowTickIndex * TICK_WIDTH, animated});
 
   const renderRow = ({item: channel}) => (
     <GuideRow
@@ -83,7 +84,7 @@ export function GuideGrid({channels, guide, nowMs, listKey, ...rowHandlers}) {
             timeline={timeline}
             nowMs={nowMs}
             dayLabel={formatDay(
-              timeline.fromMs + (firstTickIndex + 1) * TICK_MS,
+              timeline.fromMs + firstTickIndex * TICK_MS,
               nowMs,
             )}
             scrollOffset={scrollOffset}

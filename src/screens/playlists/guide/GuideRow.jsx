@@ -17,7 +17,7 @@ import {CHANNEL_COLUMN_WIDTH} from './timeline.js';
 
 const ROW_HEIGHT = 72;
 const CELL_GAP = 4;
-const MIN_LABEL_WIDTH = 72;
+const MIN_LABEL_WIDTH = 44;
 const LINE_PROPS = {
   numberOfLines: 1,
   maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
@@ -36,11 +36,12 @@ function ProgrammeCell({
   const airTime = formatAirTime(programme);
   // Keeps the text in view when the programme starts left of the screen.
   const labelStyle = useAnimatedStyle(() => {
-    const hiddenWidth = Math.min(
-      scrollOffset.get() - left,
-      width - MIN_LABEL_WIDTH,
-    );
-    return {transform: [{translateX: Math.max(0, hiddenWidth)}]};
+    const hiddenWidth = Math.min(Math.max(0, scrollOffset.get() - left), width);
+    const isLegible = width - hiddenWidth >= MIN_LABEL_WIDTH;
+    return {
+      marginLeft: isLegible ? hiddenWidth : 0,
+      opacity: isLegible ? 1 : 0,
+    };
   });
 
   return (
@@ -146,14 +147,14 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.accentSoft,
     backgroundColor: colors.tints[0].background,
   },
-  label: {gap: 2, paddingHorizontal: 10},
+  label: {gap: 2, paddingLeft: space.sm, paddingRight: space.xs},
   nowLine: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     width: 2,
     marginLeft: -1,
-    opacity: 0.7,
+    opacity: 0.55,
     backgroundColor: colors.accent,
     pointerEvents: 'none',
   },
