@@ -52,7 +52,7 @@ function FormFooter({form, submitLabel, close}) {
     close();
     session.castItem(
       createCastItem({
-        source: 'playlist',
+        source: 'web',
         uri: importError.url,
         title: fields.name.trim() || getDisplayHost(importError.url),
         mimeType: HLS_CONTENT_TYPE,
