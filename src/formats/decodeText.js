@@ -2,12 +2,15 @@ import {getBOMEncoding, legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {detect} from 'chardet';
 
 // chardet takes about 10 ms per KB on a phone.
-const MAX_SAMPLE_BYTES = 1024;
+const MAX_SAMPLE_BYTES = 768;
 // chardet recognises UTF-16 without a BOM from the first 30 bytes.
 const HEAD_BYTES = 30;
-// chardet is certain of UTF-8 only from the fourth multi-byte character.
-const SHORT_SAMPLE_COPIES = 4;
-const MAX_LINE_PREFIX_BYTES = 80;
+// chardet is certain of UTF-8 only from the fourth multi-byte character, so a
+// sample that may have fewer is repeated.
+const CERTAIN_CHARACTER_COUNT = 4;
+const MAX_CHARACTER_BYTES = 4;
+// A longer run of ASCII, such as a URL, is left out of the sample.
+const MAX_ASCII_RUN_BYTES = 60;
 const HIGH_BITS = 0x80808080 | 0;
 
 const isLineBreak = byte => byte === 0x0a || byte === 0x0d;
@@ -47,11 +50,14 @@ function sampleLines(bytes) {
   let index = 0;
 
   function copyThroughLineEnd(minEndIndex) {
+    let asciiRunLength = 0;
     while (index < bytes.length && sample.length < MAX_SAMPLE_BYTES) {
       const byte = bytes[index];
       sample.push(byte);
       index += 1;
-      if (index >= minEndIndex && isLineBreak(byte)) {
+      asciiRunLength = byte < 0x80 ? asciiRunLength + 1 : 0;
+      const isEnd = isLineBreak(byte) || asciiRunLength > MAX_ASCII_RUN_BYTES;
+      if (isEnd && index >= minEndIndex) {
         return;
       }
     }
@@ -63,7 +69,7 @@ function sampleLines(bytes) {
     if (nonAsciiIndex === bytes.length) {
       break;
     }
-    const minIndex = Math.max(index, nonAsciiIndex - MAX_LINE_PREFIX_BYTES);
+    const minIndex = Math.max(index, nonAsciiIndex - MAX_ASCII_RUN_BYTES);
     index = nonAsciiIndex;
     while (index > minIndex && !isLineBreak(bytes[index - 1])) {
       index -= 1;
@@ -83,7 +89,11 @@ export function detectEncoding(bytes) {
     return bomEncoding;
   }
   const sample = sampleLines(bytes);
-  const copyCount = sample.length < MAX_SAMPLE_BYTES ? SHORT_SAMPLE_COPIES : 1;
+  const nonAsciiByteCount = sample.filter(byte => byte >= 0x80).length;
+  const copyCount =
+    nonAsciiByteCount < CERTAIN_CHARACTER_COUNT * MAX_CHARACTER_BYTES
+      ? CERTAIN_CHARACTER_COUNT
+      : 1;
   return (
     detect(Uint8Array.from(Array(copyCount).fill(sample).flat())) ?? 'utf-8'
   );

@@ -32,6 +32,12 @@ test('detects UTF-8 from a single multi-byte character', () => {
   expect(decodeText(encodeUtf8(text))).toBe(text);
 });
 
+test('detects UTF-8 between very long ASCII lines', () => {
+  const longLine = ASCII_LINES.replaceAll('\n', ' ');
+  const text = `${longLine}\ncafé ${longLine}\n`;
+  expect(decodeText(encodeUtf8(text))).toBe(text);
+});
+
 test('uses the chosen encoding', () => {
   const bytes = createSinglebyteEncoder('windows-1256')('مرحبا');
   expect(decodeText(bytes, {encoding: 'windows-1256'})).toBe('مرحبا');

@@ -79,14 +79,11 @@ test('an album is cast from its screen', async () => {
   expect((await waitUntil(tv.getMedia)).metadata.title).toBe('Embers');
 });
 
-test('a video shared at start-up can be added to Up Next', async () => {
-  const {services} = await renderApp({
-    async preparePlatform({files, shareIntake}) {
-      const bytes = readFixture('three-seconds.mp4');
-      const file = await files.createFile('Clip #1.mp4', bytes);
-      shareIntake.sendShare({text: null, files: [file]});
-    },
-  });
+test('a shared video can be added to Up Next', async () => {
+  const {platform, services} = await renderApp();
+  const bytes = readFixture('three-seconds.mp4');
+  const file = await platform.files.createFile('Clip #1.mp4', bytes);
+  platform.shareIntake.sendShare({text: null, files: [file]});
   await pressButton('Add to Up Next');
   const {store} = services.casting.queue;
   expect(await waitUntil(() => store.getState().items[0])).toMatchObject({

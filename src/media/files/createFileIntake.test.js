@@ -54,6 +54,12 @@ describe('a share', () => {
     expect(listTabUrls()).toContain(LINK);
   });
 
+  test('of a file that started the app is offered', async () => {
+    const share = {text: null, files: [describeFile('a.mp4')]};
+    app = await app.restart(platform => platform.shareIntake.sendShare(share));
+    expect(getOffer().playableFiles).toMatchObject([{name: 'a.mp4'}]);
+  });
+
   test('with a link and its preview picture opens the link', () => {
     sendShare(LINK, [describeFile('preview.png')]);
     expect(listTabUrls()).toContain(LINK);

@@ -95,7 +95,7 @@ function PlayableActions({files, onDone}) {
 }
 
 function PhotoPreviews({photos}) {
-  const aspectRatio = photos.length === 1 ? 16 / 10 : 1;
+  const height = photos.length === 1 ? 200 : 114;
   return (
     <View style={styles.previews}>
       {photos.slice(0, MAX_PREVIEW_PHOTOS).map(photo => (
@@ -104,7 +104,7 @@ function PhotoPreviews({photos}) {
           uri={photo.thumbnailUri}
           title={photo.fileName}
           icon="image-outline"
-          style={[styles.preview, {aspectRatio}]}
+          style={[styles.preview, {height}]}
         />
       ))}
     </View>

@@ -33,7 +33,11 @@ function AlbumSummary({album, tracks}) {
         iconSize={64}
         style={styles.art}
       />
-      <AppText variant="headline" role="heading" style={styles.centered}>
+      <AppText
+        variant="headline"
+        role="heading"
+        numberOfLines={3}
+        style={styles.centered}>
         {album.title}
       </AppText>
       {Boolean(album.artist) && (

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useStore} from 'zustand';
 import {AppText} from '../../components/AppText.jsx';
 import {Artwork} from '../../components/Artwork.jsx';
 import {Chip} from '../../components/Chip.jsx';
@@ -81,37 +80,31 @@ function MusicToolbar({showsAlbums, onShowAlbums}) {
 export function MusicSection() {
   const {library, music} = useServices().media;
   const [showsAlbums, setShowsAlbums] = useState(false);
-  const hasToolbar = useStore(
-    library.tracks.store,
-    ({items, status}) => items.length > 0 || status === 'loading',
+  const toolbar = (
+    <MusicToolbar showsAlbums={showsAlbums} onShowAlbums={setShowsAlbums} />
   );
-  return (
-    <>
-      {hasToolbar && (
-        <MusicToolbar showsAlbums={showsAlbums} onShowAlbums={setShowsAlbums} />
-      )}
-      {showsAlbums && hasToolbar ? (
-        <LibraryList
-          key="albums"
-          kind="audio"
-          list={library.albums}
-          grid={ALBUM_GRID}
-          renderItem={album => <AlbumCard album={album} />}
-        />
-      ) : (
-        <LibraryList
-          key="tracks"
-          kind="audio"
-          list={library.tracks}
-          renderItem={(track, index) => (
-            <TrackRow
-              track={track}
-              onCast={() => music.castLibraryTrack(track, index)}
-            />
-          )}
+  return showsAlbums ? (
+    <LibraryList
+      key="albums"
+      kind="audio"
+      list={library.albums}
+      grid={ALBUM_GRID}
+      header={toolbar}
+      renderItem={album => <AlbumCard album={album} />}
+    />
+  ) : (
+    <LibraryList
+      key="tracks"
+      kind="audio"
+      list={library.tracks}
+      itemsHeader={toolbar}
+      renderItem={(track, index) => (
+        <TrackRow
+          track={track}
+          onCast={() => music.castLibraryTrack(track, index)}
         />
       )}
-    </>
+    />
   );
 }
 
@@ -120,6 +113,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    rowGap: space.sm,
     paddingVertical: space.xs,
     paddingLeft: space.gutter,
     paddingRight: space.md,

@@ -109,15 +109,19 @@ export function PhotoControls() {
 }
 
 const styles = StyleSheet.create({
+  // In landscape the status and the buttons share one line.
   controls: {
-    width: '100%',
-    maxWidth: 440,
-    alignSelf: 'center',
-    gap: space.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.xl,
+    rowGap: space.sm,
     padding: space.sm,
   },
-  castButton: {alignSelf: 'center', marginVertical: space.xs},
+  castButton: {marginVertical: space.xs},
   status: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -125,7 +129,12 @@ const styles = StyleSheet.create({
     padding: space.xs,
   },
   statusText: {flexShrink: 1},
-  row: {flexDirection: 'row', alignItems: 'center'},
+  row: {
+    width: '100%',
+    maxWidth: 420,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   labelledButton: {
     flex: 1,
     minHeight: 56,

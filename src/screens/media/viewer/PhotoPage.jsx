@@ -74,7 +74,8 @@ export function PhotoPage({
         <EmptyState
           icon="image-outline"
           title="Can't show this photo"
-          message="It may have been deleted, or its format is not supported."
+          message="It was deleted or can't be read."
+          isCompact
         />
       ) : (
         <Animated.View style={[styles.page, turnStyle]}>
