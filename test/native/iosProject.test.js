@@ -1,4 +1,4 @@
-import {existsSync} from 'node:fs';
+import {existsSync, readdirSync} from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
 import xcode from 'xcode';
@@ -107,6 +107,26 @@ describe('Info.plist', () => {
     expect(info.NSAppTransportSecurity).toEqual({NSAllowsArbitraryLoads: true});
   });
 
+  // An app built with the iOS 27 SDK ends at launch without a scene delegate.
+  test('names the scene delegate that Expo provides', () => {
+    const [scene] =
+      info.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+
+    expect(
+      readText('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
+    ).toContain(`@objc(${scene.UISceneDelegateClassName})`);
+  });
+
+  test('registers the font of each icon package', () => {
+    const {dependencies} = JSON.parse(readText('package.json'));
+    const fontNames = Object.keys(dependencies)
+      .filter(name => name.startsWith('@react-native-vector-icons/'))
+      .flatMap(name => readdirSync(`node_modules/${name}/fonts`));
+
+    expect(info.UIAppFonts).toEqual(fontNames);
+  });
+
   test('lists the Bonjour service of Google Cast', () => {
     expect(info.NSBonjourServices).toEqual(['_googlecast._tcp']);
   });
@@ -132,6 +152,12 @@ describe('Info.plist', () => {
       findCaptures(extensionSource, /URL\(string: "(\w+):/g),
     );
   });
+});
+
+test('the app delegate provides the factory that the scene delegate starts', () => {
+  expect(readText('ios/Beamlet/AppDelegate.swift')).toMatch(
+    /class AppDelegate: .*\bExpoReactNativeFactoryProvider\b/,
+  );
 });
 
 test('each image that the asset catalog names exists', () => {
