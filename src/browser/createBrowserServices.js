@@ -58,28 +58,24 @@ export function createBrowserServices(dependencies) {
 
   const reportFailure = message => () => notices.show({message, isError: true});
 
+  function retryOfflinePage() {
+    const page = pages.getPage(tabs.getActiveTab().id);
+    if (page?.error === 'offline' && platform.network.getState().isOnline) {
+      navigation.reloadPage();
+    }
+  }
+
   const unsubscribers = [
     settings.store.subscribe((state, previousState) => {
       if (state.adBlock !== previousState.adBlock) {
         navigation.reloadPage();
       }
       if (state.desktopMode !== previousState.desktopMode) {
-        tabs.store
-          .getState()
-          .tabs.filter(tab => !tab.url)
-          .forEach(tab =>
-            tabs.updateTab(tab.id, {desktopMode: state.desktopMode}),
-          );
+        tabs.setStartPageDesktopMode(state.desktopMode);
       }
     }),
-    platform.network.subscribe(({isOnline}) => {
-      if (
-        isOnline &&
-        pages.getPage(tabs.getActiveTab().id)?.error === 'offline'
-      ) {
-        navigation.reloadPage();
-      }
-    }),
+    platform.network.subscribe(retryOfflinePage),
+    tabs.store.subscribe(retryOfflinePage),
     findInPage.dispose,
     privateProfile.dispose,
     pages.dispose,

@@ -76,6 +76,9 @@ function setVideos(page, variations) {
     const tabId = browser.tabs.getActiveTab().id;
     const [video] = detection.store.getState().videosByTabId[tabId];
     const videos = fieldsList.map((fields, id) => ({...video, id, ...fields}));
+    // Keeps later reports from the page from replacing the list.
+    detection.dispose();
+    Object.assign(detection, {handleMessage() {}, handleNavigation() {}});
     detection.store.setState({videosByTabId: {[tabId]: videos}});
   }, variations);
 }
@@ -90,7 +93,6 @@ function updateActivePage(page, changes) {
 async function showVideos(page, variations) {
   await openVideoPage(page);
   await pressMatchingButton(page, /^Videos \(/);
-  await page.waitForTimeout(1000);
   await setVideos(page, variations);
 }
 
@@ -144,7 +146,13 @@ export const scenes = {
 
   async 'videos-row-menu'({page, capture}) {
     await showVideos(page, [
-      {height: 1080, width: 1920, durationSec: 2530, positionSec: 754},
+      {
+        height: 1080,
+        width: 1920,
+        durationSec: 2530,
+        positionSec: 754,
+        thumbnailUrl: getSiteUrl(page, 'art/ridge.jpg'),
+      },
       {
         title: 'Harbour camera',
         isLive: true,

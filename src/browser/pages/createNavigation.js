@@ -21,10 +21,10 @@ export function createNavigation({tabs, pages, detection}) {
       tabs.addTab({url, isPrivate, desktopMode, openerTabId: id});
       return;
     }
+    pages.updatePage(id, LOAD_STARTED);
     tabs.updateTab(id, {url, title: '', forwardUrl: null});
     detection.handleNavigation(id, tabs.getTab(id));
     if (view) {
-      pages.updatePage(id, LOAD_STARTED);
       view.loadUrl(url);
     } else {
       pages.replaceView(id);

@@ -40,7 +40,7 @@ export function createNavigationPolicy({
         message: tab.isPrivate
           ? 'Leave this private tab for another app?'
           : 'Open another app?',
-        detail: `${getDisplayHost(tab.url)} wants to open one.`,
+        detail: `${getDisplayHost(tab.url)} has a link for an app on your phone.`,
         action: {label: 'Open', onPress: () => openExternalUrl(externalUrl)},
       });
     }

@@ -108,6 +108,17 @@ describe('a load error', () => {
 
     expect(view.getPage()).toMatchObject({error: null, reloadCount: 1});
   });
+
+  test('in a background tab is retried when the tab is shown online', async () => {
+    app.platform.network.setState({isOnline: false});
+    failLoad();
+    await app.browser.openTab();
+    app.platform.network.setState({isOnline: true});
+
+    app.browser.tabs.activateTab(view.tabId);
+
+    expect(view.getPage()).toMatchObject({error: null, reloadCount: 1});
+  });
 });
 
 describe('a renderer crash', () => {

@@ -101,6 +101,12 @@ export function createTabs({storage, notices, settings}) {
         ),
       });
     },
+    /** Applies a new default to the tabs that have not loaded a page. */
+    setStartPageDesktopMode(desktopMode) {
+      store.setState({
+        tabs: getTabs().map(tab => (tab.url ? tab : {...tab, desktopMode})),
+      });
+    },
     /** Shows an Undo notice for a normal tab with a page. */
     closeTab(tabId) {
       const tab = getTab(tabId);

@@ -77,7 +77,9 @@ export function BrowserMenuSheet({onNavigate, close}) {
   ];
 
   return (
-    <Sheet title={getPageTitle(tab)} subtitle={getDisplayHost(tab.url)}>
+    <Sheet
+      title={hasPage ? getPageTitle(tab) : 'Browser'}
+      subtitle={getDisplayHost(tab.url)}>
       {(hasPage || tab.forwardUrl !== null) && (
         <PageActions tab={tab} closeThenCall={closeThenCall} />
       )}

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {Artwork} from '../../components/Artwork.jsx';
 import {Icon} from '../../components/Icon.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
@@ -12,10 +12,14 @@ import {useVideoActions} from './useVideoActions.js';
 import {VideoBadge} from './VideoBadge.jsx';
 import {describeVideo, getContinueSec} from './videoDetails.js';
 
+// On a narrower screen, or with large text, the title needs the space.
+const MIN_WIDTH_FOR_CAST_BUTTON = 350;
+
 /** A further video of the page. Pressing the row casts it. */
 export function VideoRow({video, closeSheet}) {
   const styles = useStyles();
   const {openSheet} = useSheets();
+  const {width, fontScale} = useWindowDimensions();
   const {castVideo, queueVideo, copyLink} = useVideoActions(video, closeSheet);
 
   function openMenu() {
@@ -56,12 +60,14 @@ export function VideoRow({video, closeSheet}) {
       }
       trailing={
         <>
-          <IconButton
-            icon="cast"
-            label={`Cast ${video.title}`}
-            color="accentText"
-            onPress={() => castVideo()}
-          />
+          {width / fontScale >= MIN_WIDTH_FOR_CAST_BUTTON && (
+            <IconButton
+              icon="cast"
+              label={`Cast ${video.title}`}
+              color="accentText"
+              onPress={() => castVideo()}
+            />
+          )}
           <IconButton
             icon="ellipsis-vertical"
             label={`More options for ${video.title}`}

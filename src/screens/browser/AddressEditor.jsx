@@ -1,6 +1,5 @@
 import {Platform, StyleSheet} from 'react-native';
 import {AppTextInput} from '../../components/AppTextInput.jsx';
-import {Button} from '../../components/Button.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {useTheme} from '../../context/ThemeContext.jsx';
 import {MAX_BAR_FONT_SCALE, space} from '../../theme/tokens.js';
@@ -29,6 +28,12 @@ export function AddressEditor({
   const hintColor = isPrivate ? 'privateTextSecondary' : 'textSecondary';
   return (
     <HeaderBar>
+      <IconButton
+        icon="chevron-back"
+        size={26}
+        label="Cancel"
+        onPress={onCancel}
+      />
       <HeaderField isPrivate={isPrivate} style={styles.field}>
         <AppTextInput
           autoFocus
@@ -54,17 +59,10 @@ export function AddressEditor({
           />
         )}
       </HeaderField>
-      <Button
-        label="Cancel"
-        variant="text"
-        onPress={onCancel}
-        style={styles.cancel}
-      />
     </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  field: {marginLeft: space.gutter - 2, paddingLeft: space.lg},
-  cancel: {paddingLeft: space.sm, paddingRight: space.gutter - 2},
+  field: {marginRight: space.gutter - 2, paddingLeft: space.lg},
 });

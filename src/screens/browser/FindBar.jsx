@@ -34,9 +34,7 @@ export function FindBar({isPrivate}) {
             variant="secondary"
             color={matchCount > 0 ? hintColor : 'errorText'}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {matchCount > 0
-              ? `${activeIndex + 1} of ${matchCount}`
-              : 'No matches'}
+            {`${activeIndex + 1} of ${matchCount}`}
           </AppText>
         )}
       </HeaderField>

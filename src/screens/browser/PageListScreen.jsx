@@ -3,7 +3,6 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {searchPages} from '../../browser/pageSearch.js';
-import {Button} from '../../components/Button.jsx';
 import {FullScreenEmptyState} from '../../components/EmptyState.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {Screen} from '../../components/Screen.jsx';
@@ -105,11 +104,10 @@ export function PageListScreen({emptyState, clearConfirmation, ...listProps}) {
     <Screen>
       <ScreenHeader title={title} hasBackButton>
         {pages?.length > 0 && (
-          <Button
+          <IconButton
+            icon="trash-outline"
             label="Clear all"
-            variant="text"
             onPress={() => openSheet(ConfirmSheet, clearConfirmation)}
-            style={styles.clear}
           />
         )}
       </ScreenHeader>
@@ -126,6 +124,5 @@ export function PageListScreen({emptyState, clearConfirmation, ...listProps}) {
 }
 
 const styles = StyleSheet.create({
-  clear: {paddingHorizontal: space.sm},
   search: {marginHorizontal: space.gutter, marginBottom: space.sm},
 });

@@ -91,7 +91,7 @@ function FirstSearchPrompt({onEditAddress}) {
       <EmptyState
         icon="compass-outline"
         title="Find something to watch"
-        message="Your bookmarks and recent pages will appear here."
+        message="Open a page with a video. Your bookmarks and recent pages will appear here."
         actions={[action]}
       />
     </View>

@@ -4,7 +4,8 @@ import {Artwork} from '../../components/Artwork.jsx';
 import {Badge} from '../../components/Badge.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {Touchable} from '../../components/Touchable.jsx';
-import {createThemedStyles} from '../../context/ThemeContext.jsx';
+import {createThemedStyles, useTheme} from '../../context/ThemeContext.jsx';
+import {selectTint} from '../../theme/colors.js';
 import {radius, space} from '../../theme/tokens.js';
 import {formatCount} from '../../utils/formatText.js';
 import {getDisplayHost} from '../../utils/urls.js';
@@ -12,6 +13,31 @@ import {getPageTitle} from './pageLabels.js';
 import {useDetectedVideos} from './useTabState.js';
 
 const RING_WIDTH = 2;
+
+/** The picture of the page's video, else the page's tile on its tint. */
+function TabPicture({tab, title}) {
+  const styles = useStyles();
+  const tint = selectTint(useTheme().colors, title);
+  const videos = useDetectedVideos(tab.id);
+  const uri = videos.find(video => video.thumbnailUrl)?.thumbnailUrl;
+  return (
+    <View style={[styles.picture, {backgroundColor: tint.background}]}>
+      <Artwork
+        uri={uri}
+        title={title}
+        icon={tab.url ? undefined : 'compass-outline'}
+        isPrivate={tab.isPrivate}
+        style={uri ? styles.thumbnail : styles.tile}
+      />
+      {videos.length > 0 && (
+        <Badge
+          label={formatCount(videos.length, 'video')}
+          style={styles.badge}
+        />
+      )}
+    </View>
+  );
+}
 
 /**
  * @param {object} props
@@ -22,7 +48,6 @@ const RING_WIDTH = 2;
  */
 export function TabCard({tab, isActive, onPress, onClose, style}) {
   const styles = useStyles();
-  const videos = useDetectedVideos(tab.id);
   const title = getPageTitle(tab);
   return (
     <View style={[styles.ring, isActive && styles.activeRing, style]}>
@@ -31,22 +56,12 @@ export function TabCard({tab, isActive, onPress, onClose, style}) {
         aria-selected={isActive}
         onPress={onPress}
         style={[styles.card, tab.isPrivate && styles.privateCard]}>
-        <Artwork
-          uri={videos.find(video => video.thumbnailUrl)?.thumbnailUrl}
-          title={title}
-          icon={tab.url ? undefined : 'compass-outline'}
-          iconSize={30}
-          isPrivate={tab.isPrivate}
-          style={styles.picture}>
-          {videos.length > 0 && (
-            <Badge
-              label={formatCount(videos.length, 'video')}
-              style={styles.badge}
-            />
-          )}
-        </Artwork>
+        <TabPicture tab={tab} title={title} />
         <View style={styles.texts}>
-          <AppText variant="bodyBold" numberOfLines={1}>
+          <AppText
+            variant="bodyBold"
+            color={tab.isPrivate ? 'privateText' : 'text'}
+            numberOfLines={1}>
             {title}
           </AppText>
           <AppText
@@ -85,7 +100,14 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   privateCard: {backgroundColor: colors.privateSurface},
-  picture: {aspectRatio: 3 / 2, borderRadius: 0},
+  picture: {aspectRatio: 3 / 2, alignItems: 'center', justifyContent: 'center'},
+  thumbnail: {position: 'absolute', inset: 0, borderRadius: 0},
+  tile: {
+    width: 52,
+    height: 52,
+    borderRadius: 16,
+    backgroundColor: colors.background,
+  },
   badge: {position: 'absolute', left: space.sm, bottom: space.sm},
   texts: {paddingHorizontal: space.md, paddingVertical: 10},
   close: {position: 'absolute', top: 0, right: 0},

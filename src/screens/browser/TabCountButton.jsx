@@ -24,7 +24,7 @@ export function TabCountButton({isPrivate}) {
       onPress={() => navigation.navigate('Tabs')}
       style={styles.target}>
       <View style={styles.square}>
-        <AppText variant="labelBold" allowFontScaling={false}>
+        <AppText variant="labelBold" maxFontSizeMultiplier={1}>
           {tabCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : tabCount}
         </AppText>
       </View>

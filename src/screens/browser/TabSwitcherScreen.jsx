@@ -10,7 +10,6 @@ import {ScreenHeader} from '../../components/ScreenHeader.jsx';
 import {SegmentedControl} from '../../components/SegmentedControl.jsx';
 import {useServices} from '../../context/ServicesContext.js';
 import {useSheets} from '../../context/SheetContext.jsx';
-import {ForcedScheme} from '../../context/ThemeContext.jsx';
 import {useMiniPlayerInset} from '../../hooks/useMiniPlayerInset.js';
 import {ConfirmSheet} from '../../modals/ConfirmSheet.jsx';
 import {space} from '../../theme/tokens.js';
@@ -87,41 +86,39 @@ export function TabSwitcherScreen() {
   }
 
   return (
-    <ForcedScheme scheme={isPrivate ? 'dark' : null}>
-      <Screen background={isPrivate ? 'privateBackground' : 'background'}>
-        <ScreenHeader title="Tabs" hasBackButton>
-          {shownTabs.length > 1 && (
-            <IconButton
-              icon="trash-outline"
-              label="Close all tabs"
-              onPress={confirmCloseAll}
-            />
-          )}
-        </ScreenHeader>
-        <SegmentedControl
-          options={[
-            {value: false, label: `Open (${normalTabs.length})`},
-            {value: true, label: `Private (${privateTabs.length})`},
-          ]}
-          value={isPrivate}
-          onChange={setIsPrivate}
-          style={styles.segments}
-        />
-        {shownTabs.length > 0 ? (
-          <>
-            <TabGrid tabs={shownTabs} activeTabId={activeTabId} />
-            <FloatingButton {...newTabAction} />
-          </>
-        ) : (
-          <FullScreenEmptyState
-            icon="glasses-outline"
-            title="No private tabs"
-            message="Private tabs keep no history, and their cookies are cleared when you close them."
-            actions={[newTabAction]}
+    <Screen>
+      <ScreenHeader title="Tabs" hasBackButton>
+        {shownTabs.length > 1 && (
+          <IconButton
+            icon="trash-outline"
+            label="Close all tabs"
+            onPress={confirmCloseAll}
           />
         )}
-      </Screen>
-    </ForcedScheme>
+      </ScreenHeader>
+      <SegmentedControl
+        options={[
+          {value: false, label: `Open (${normalTabs.length})`},
+          {value: true, label: `Private (${privateTabs.length})`},
+        ]}
+        value={isPrivate}
+        onChange={setIsPrivate}
+        style={styles.segments}
+      />
+      {shownTabs.length > 0 ? (
+        <>
+          <TabGrid tabs={shownTabs} activeTabId={activeTabId} />
+          <FloatingButton {...newTabAction} />
+        </>
+      ) : (
+        <FullScreenEmptyState
+          icon="glasses-outline"
+          title="No private tabs"
+          message="Private tabs keep no history, and their cookies are cleared when you close them."
+          actions={[newTabAction]}
+        />
+      )}
+    </Screen>
   );
 }
 
