@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Button} from '../../components/Button.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
 import {PictureCard} from '../../components/PictureCard.jsx';
@@ -11,6 +11,9 @@ import {describeVideo, getContinueSec} from './videoDetails.js';
 /** The page's main video, with each action one tap away. */
 export function MainVideo({video, closeSheet}) {
   const {castVideo, queueVideo, copyLink} = useVideoActions(video, closeSheet);
+  const {width, height} = useWindowDimensions();
+  // In landscape, a taller picture would push Cast off the screen.
+  const aspectRatio = width > height ? 4.5 : 2.2;
   const startSec = getContinueSec(video);
   return (
     <View style={styles.content}>
@@ -19,7 +22,7 @@ export function MainVideo({video, closeSheet}) {
         subtitle={describeVideo(video)}
         uri={video.thumbnailUrl}
         isPrivate={video.isPrivate}
-        aspectRatio={2.2}
+        aspectRatio={aspectRatio}
         accessory={<VideoBadge video={video} />}
         accessibilityHint="Casts this video"
         onPress={() => castVideo()}
