@@ -1,14 +1,9 @@
 import notifee from '@notifee/react-native';
-import {
-  ANDROID_CHANNEL,
-  createAndroidNotification,
-  createAndroidOverflowNotification,
-  OVERFLOW_ID,
-} from './notificationContent.js';
+import {SERVICE_NOTIFICATION} from './notificationContent.js';
 
 /**
- * Android's playback notification and the foreground service behind it. The
- * caller awaits each call before it makes the next.
+ * Android's foreground service. The caller awaits each call before it makes the
+ * next.
  *
  * @param {{appState: import('./platformTypes.js').Platform['appState']}} dependencies
  */
@@ -24,34 +19,23 @@ export function createForegroundService({appState}) {
     }
   });
 
-  const display = playback =>
-    notifee.displayNotification(
-      createAndroidNotification(playback, {asForegroundService: isRunning}),
-    );
-
-  async function start(playback) {
-    isRunning = true;
-    try {
-      // notifee downloads the art first; the user could leave the app meanwhile.
-      await display({...playback, artUrl: null});
-    } catch {
-      // The app left the foreground. The next `show` tries again.
-      isRunning = false;
-    }
-  }
-
   return {
-    async show(playback) {
-      await notifee.createChannel(ANDROID_CHANNEL);
+    /**
+     * Displays the notification once. If Android has stopped the service, a
+     * second display restarts it without `startForeground`, which is fatal.
+     */
+    async start() {
       // Android 12 and later refuse to start the service from the background.
-      if (!isRunning && appState.getState() === 'active') {
-        await start(playback);
+      if (isRunning || appState.getState() !== 'active') {
+        return;
       }
-      const overflow = createAndroidOverflowNotification(playback);
-      await (overflow
-        ? notifee.displayNotification(overflow)
-        : notifee.cancelNotification(OVERFLOW_ID));
-      await display(playback);
+      isRunning = true;
+      try {
+        await notifee.displayNotification(SERVICE_NOTIFICATION);
+      } catch {
+        // The app left the foreground. The next `start` tries again.
+        isRunning = false;
+      }
     },
     async stop() {
       if (isRunning) {

@@ -5,11 +5,7 @@ import {
   AndroidVisibility,
 } from '@notifee/react-native';
 
-export const PLAYBACK_ID = 'playback';
-export const OVERFLOW_ID = 'playback-overflow';
-
-// Android shows three actions, and notifee has no MediaStyle to raise that.
-const MAX_ANDROID_ACTIONS = 3;
+const PLAYBACK_ID = 'playback';
 
 export const ACTION_TITLES = {
   play: 'Play',
@@ -22,64 +18,49 @@ export const ACTION_TITLES = {
 export const ANDROID_CHANNEL = {
   id: 'playback',
   name: 'Playback controls',
-  importance: AndroidImportance.DEFAULT,
+  importance: AndroidImportance.LOW,
   visibility: AndroidVisibility.PUBLIC,
   badge: false,
   vibration: false,
 };
 
-// On Android, notifee parses the title and body as HTML.
-const escapeHtml = text =>
-  text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-
-const createAndroidOptions = actions => ({
+const ANDROID_OPTIONS = {
   channelId: ANDROID_CHANNEL.id,
-  category: AndroidCategory.TRANSPORT,
-  visibility: AndroidVisibility.PUBLIC,
   smallIcon: 'ic_notification',
-  color: '#D5335E',
-  autoCancel: false,
-  onlyAlertOnce: true,
-  pressAction: {id: 'default'},
-  actions: actions.map(id => ({title: ACTION_TITLES[id], pressAction: {id}})),
-});
+};
+
+/** The notification that Android requires of a foreground service. */
+export const SERVICE_NOTIFICATION = {
+  id: PLAYBACK_ID,
+  title: 'Casting to your TV',
+  body: 'Beamlet keeps it playing while you use other apps.',
+  android: {
+    ...ANDROID_OPTIONS,
+    asForegroundService: true,
+    foregroundServiceTypes: [
+      AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
+    ],
+    category: AndroidCategory.SERVICE,
+    // The lock screen shows the media controls instead.
+    visibility: AndroidVisibility.SECRET,
+    color: '#D5335E',
+    ongoing: true,
+    autoCancel: false,
+    pressAction: {id: 'default'},
+    actions: [{title: ACTION_TITLES.stop, pressAction: {id: 'stop'}}],
+  },
+};
 
 /**
  * @param {import('./platformTypes.js').PlaybackNotification} playback
- * @param {{asForegroundService: boolean}} options
+ * @returns {object} The `ControlsContent` of modules/media-controls.
  */
-export function createAndroidNotification(playback, {asForegroundService}) {
-  const {title, body, artUrl, actions} = playback;
+export function createControlsContent({title, body, actions}) {
   return {
-    id: PLAYBACK_ID,
-    title: escapeHtml(title),
-    body: escapeHtml(body),
-    android: {
-      ...createAndroidOptions(actions.slice(0, MAX_ANDROID_ACTIONS)),
-      ...(artUrl ? {largeIcon: artUrl} : {}),
-      asForegroundService,
-      ongoing: asForegroundService,
-      foregroundServiceTypes: [
-        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE,
-      ],
-    },
-  };
-}
-
-/**
- * @param {import('./platformTypes.js').PlaybackNotification} playback
- * @returns {object | null} A second notification for the actions that do not
- *   fit the first, or null when all fit.
- */
-export function createAndroidOverflowNotification({body, actions}) {
-  const overflowActions = actions.slice(MAX_ANDROID_ACTIONS);
-  if (overflowActions.length === 0) {
-    return null;
-  }
-  return {
-    id: OVERFLOW_ID,
-    title: escapeHtml(body),
-    android: createAndroidOptions(overflowActions),
+    ...ANDROID_OPTIONS,
+    title,
+    body,
+    actions: actions.map(id => ({id, title: ACTION_TITLES[id]})),
   };
 }
 

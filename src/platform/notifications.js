@@ -2,16 +2,38 @@ import notifee, {EventType} from '@notifee/react-native';
 import {Platform} from 'react-native';
 import {createEmitter} from '../utils/createEmitter.js';
 import {createForegroundService} from './foregroundService.js';
+import {createMediaControls} from './mediaControls.js';
 import {
   ACTION_TITLES,
+  ANDROID_CHANNEL,
   createIosCategory,
   createIosNotification,
 } from './notificationContent.js';
 
-async function showIosNotification(playback) {
-  await notifee.setNotificationCategories([createIosCategory(playback)]);
-  await notifee.displayNotification(createIosNotification(playback));
+function createAndroidPresenter({appState, onAction}) {
+  const service = createForegroundService({appState});
+  const controls = createMediaControls({onAction});
+  return {
+    async show(playback) {
+      await notifee.createChannel(ANDROID_CHANNEL);
+      await service.start();
+      controls.show(playback);
+    },
+    async hide() {
+      controls.hide();
+      await service.stop();
+      await notifee.cancelDisplayedNotifications();
+    },
+  };
 }
+
+const iosPresenter = {
+  async show(playback) {
+    await notifee.setNotificationCategories([createIosCategory(playback)]);
+    await notifee.displayNotification(createIosNotification(playback));
+  },
+  hide: () => notifee.cancelDisplayedNotifications(),
+};
 
 function createActionEmitter() {
   const emitter = createEmitter();
@@ -31,8 +53,11 @@ function createActionEmitter() {
  * @returns {import('./platformTypes.js').Notifications}
  */
 export function createNotifications({appState}) {
-  const service =
-    Platform.OS === 'android' ? createForegroundService({appState}) : null;
+  const actionEmitter = createActionEmitter();
+  const presenter =
+    Platform.OS === 'android'
+      ? createAndroidPresenter({appState, onAction: actionEmitter.emit})
+      : iosPresenter;
   let playback = null;
   let isStale = false;
   let lastUpdate = Promise.resolve();
@@ -55,12 +80,11 @@ export function createNotifications({appState}) {
     }
     isStale = false;
     if (!playback) {
-      await service?.stop();
-      await notifee.cancelDisplayedNotifications();
+      await presenter.hide();
       return;
     }
     try {
-      await (service ? service.show(playback) : showIosNotification(playback));
+      await presenter.show(playback);
     } finally {
       // After `show`, because the prompt puts the app in the background.
       requestPermissionOnce();
@@ -94,6 +118,6 @@ export function createNotifications({appState}) {
   return {
     showPlayback: setPlayback,
     hidePlayback: () => setPlayback(null),
-    subscribeToActions: createActionEmitter().subscribe,
+    subscribeToActions: actionEmitter.subscribe,
   };
 }

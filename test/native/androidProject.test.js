@@ -123,6 +123,31 @@ test('each referenced resource exists', () => {
   expect(resourceNames).toEqual(expect.arrayContaining(references));
 });
 
+describe('the media controls', () => {
+  const moduleDirectory = 'modules/media-controls/android/src/main';
+  const kotlin = readSources(moduleDirectory, /\.kt$/);
+
+  test('have a drawable for each one that Kotlin references', () => {
+    const drawableNames = findFiles(`${moduleDirectory}/res`, /\.xml$/).map(
+      filePath => path.parse(filePath).name,
+    );
+
+    expect(findCaptures(kotlin, /R\.drawable\.(\w+)/g)).toEqual(
+      drawableNames.sort(),
+    );
+  });
+
+  test('have an icon for each PlaybackAction', () => {
+    const [, actionType] = /@typedef \{(.*)\} PlaybackAction/.exec(
+      readText('src/platform/platformTypes.js'),
+    );
+
+    expect(findCaptures(kotlin, /(?:_ID = |^ +)"(\w+)"/gm)).toEqual(
+      findCaptures(actionType, /'(\w+)'/g),
+    );
+  });
+});
+
 test('the version equals that of package.json', () => {
   expect(appGradle).toContain(`versionName "${packageJson.version}"`);
 });

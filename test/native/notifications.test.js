@@ -6,6 +6,17 @@ jest.mock(
   'react-native/Libraries/vendor/emitter/EventEmitter',
   () => require('./support/fakeReactNative.js').NativeEventEmitter,
 );
+jest.mock('expo', () => {
+  const {NativeEventEmitter} = require('./support/fakeReactNative.js');
+  const module = Object.assign(new NativeEventEmitter(), {
+    showControls: jest.fn(),
+    hideControls: jest.fn(),
+  });
+  return {requireNativeModule: () => module};
+});
+jest.mock('expo-image', () => ({
+  Image: {loadAsync: jest.fn(async url => ({url}))},
+}));
 
 const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const EVENT_TASK = 'app.notifee.notification-event';
@@ -25,35 +36,32 @@ function setUpNotifications({os = 'android', initialAppState = 'active'} = {}) {
   const {createNotifications} = require('../../src/platform/notifications.js');
   const native = NativeModules.NotifeeApiModule;
   const appState = createStore(() => initialAppState);
-  const listDisplayed = (id = 'playback') =>
-    native.displayNotification.mock.calls
-      .map(([notification]) => notification)
-      .filter(notification => notification.id === id);
-  const notifications = createNotifications({appState});
-  return {notifications, native, appState, headlessTasks, listDisplayed};
+  const listDisplayed = () =>
+    native.displayNotification.mock.calls.map(([notification]) => notification);
+  return {
+    notifications: createNotifications({appState}),
+    native,
+    nativeControls: require('expo').requireNativeModule('MediaControls'),
+    loadImage: require('expo-image').Image.loadAsync,
+    appState,
+    headlessTasks,
+    listDisplayed,
+  };
 }
-
-const getActionIds = ({android}) =>
-  android.actions.map(({pressAction}) => pressAction.id);
 
 const isSettled = promise =>
   Promise.race([promise.then(() => true), sleep(0).then(() => false)]);
 
 describe('the foreground service on Android', () => {
-  test('starts as connectedDevice before the art is downloaded', async () => {
+  test('starts as connectedDevice', async () => {
     const {notifications, listDisplayed} = setUpNotifications();
 
     await notifications.showPlayback(PLAYBACK);
 
-    const [first, second] = listDisplayed().map(({android}) => android);
-    expect(first).toMatchObject({
+    expect(listDisplayed()[0].android).toMatchObject({
       asForegroundService: true,
       foregroundServiceTypes: [16],
     });
-    expect([first.largeIcon, second.largeIcon]).toEqual([
-      undefined,
-      PLAYBACK.artUrl,
-    ]);
   });
 
   test('waits for the foreground when shown from the background', async () => {
@@ -62,33 +70,30 @@ describe('the foreground service on Android', () => {
     });
 
     await notifications.showPlayback(PLAYBACK);
-    expect(listDisplayed().at(-1).android.asForegroundService).toBe(false);
+    expect(listDisplayed()).toHaveLength(0);
 
     appState.setState('active');
     await sleep(0);
-    expect(listDisplayed().at(-1).android.asForegroundService).toBe(true);
+    expect(listDisplayed()).toHaveLength(1);
   });
 
-  test('stays a service when updated from the background', async () => {
-    const {notifications, appState, listDisplayed} = setUpNotifications();
+  test('is not started again by an update', async () => {
+    const {notifications, listDisplayed} = setUpNotifications();
     await notifications.showPlayback(PLAYBACK);
 
-    appState.setState('background');
     await notifications.showPlayback({...PLAYBACK, title: 'Next'});
 
-    expect(listDisplayed().at(-1)).toMatchObject({
-      title: 'Next',
-      android: {asForegroundService: true},
-    });
+    expect(listDisplayed()).toHaveLength(1);
   });
 
-  test('shows a plain notification when Android refuses the start', async () => {
+  test('is started again after Android refused the start', async () => {
     const {notifications, native, listDisplayed} = setUpNotifications();
     native.displayNotification.mockRejectedValueOnce(new Error('Not allowed'));
-
     await notifications.showPlayback(PLAYBACK);
 
-    expect(listDisplayed()[1].android.asForegroundService).toBe(false);
+    await notifications.showPlayback({...PLAYBACK, title: 'Next'});
+
+    expect(listDisplayed()).toHaveLength(2);
   });
 
   test('keeps its task pending until playback is hidden', async () => {
@@ -119,47 +124,109 @@ describe('the foreground service on Android', () => {
 
     expect(listDisplayed()).toEqual([]);
   });
-});
 
-describe('the notification on Android', () => {
-  test('moves a fourth action to a second notification', async () => {
-    const {notifications, listDisplayed} = setUpNotifications();
-
-    await notifications.showPlayback(PLAYBACK);
-
-    expect([
-      getActionIds(listDisplayed().at(-1)),
-      getActionIds(listDisplayed('playback-overflow').at(-1)),
-    ]).toEqual([['skipBack', 'pause', 'skipForward'], ['stop']]);
-  });
-
-  test('is a single notification with two actions', async () => {
-    const {notifications, listDisplayed} = setUpNotifications();
-
-    await notifications.showPlayback({...PLAYBACK, actions: ['pause', 'stop']});
-
-    expect(listDisplayed('playback-overflow')).toEqual([]);
-  });
-
-  test('shows markup in a title as text', async () => {
-    const {notifications, listDisplayed} = setUpNotifications();
-
-    await notifications.showPlayback({...PLAYBACK, title: '<b>Q&A'});
-
-    expect(listDisplayed().at(-1).title).toBe('&lt;b>Q&amp;A');
-  });
-
-  test('delivers an action pressed in the background', async () => {
+  test('delivers its Stop action from the background', async () => {
     const {notifications, headlessTasks} = setUpNotifications();
     const listener = jest.fn();
     notifications.subscribeToActions(listener);
 
     await headlessTasks[EVENT_TASK]({
       type: ACTION_PRESS,
-      detail: {pressAction: {id: 'skipForward'}},
+      detail: {pressAction: {id: 'stop'}},
     });
 
+    expect(listener.mock.calls).toEqual([['stop']]);
+  });
+});
+
+describe('the media controls on Android', () => {
+  test('show the title and every action', async () => {
+    const {notifications, nativeControls} = setUpNotifications();
+
+    await notifications.showPlayback(PLAYBACK);
+
+    expect(nativeControls.showControls.mock.lastCall[0]).toMatchObject({
+      title: PLAYBACK.title,
+      body: PLAYBACK.body,
+      actions: PLAYBACK.actions.map(id => ({id})),
+    });
+  });
+
+  test('show when the foreground service cannot start', async () => {
+    const {notifications, nativeControls} = setUpNotifications({
+      initialAppState: 'background',
+    });
+
+    await notifications.showPlayback(PLAYBACK);
+
+    expect(nativeControls.showControls).toHaveBeenCalled();
+  });
+
+  test('deliver a pressed action', () => {
+    const {notifications, nativeControls} = setUpNotifications();
+    const listener = jest.fn();
+    notifications.subscribeToActions(listener);
+
+    nativeControls.emit('onAction', {actionId: 'skipForward'});
+
     expect(listener.mock.calls).toEqual([['skipForward']]);
+  });
+
+  test('show the art once it has loaded', async () => {
+    const {notifications, nativeControls} = setUpNotifications();
+
+    await notifications.showPlayback(PLAYBACK);
+    await sleep(0);
+
+    expect(nativeControls.showControls.mock.lastCall[1]).toEqual({
+      url: PLAYBACK.artUrl,
+    });
+  });
+
+  test('update while the art is still loading', async () => {
+    const {notifications, nativeControls, loadImage} = setUpNotifications();
+    loadImage.mockReturnValue(new Promise(() => {}));
+    await notifications.showPlayback(PLAYBACK);
+
+    await notifications.showPlayback({...PLAYBACK, actions: ['play']});
+
+    expect(nativeControls.showControls.mock.lastCall[0].actions).toEqual([
+      {id: 'play', title: 'Play'},
+    ]);
+  });
+
+  test('drop the art of the previous item', async () => {
+    const {notifications, nativeControls} = setUpNotifications();
+    await notifications.showPlayback(PLAYBACK);
+    await sleep(0);
+
+    await notifications.showPlayback({...PLAYBACK, artUrl: null});
+
+    expect(nativeControls.showControls.mock.lastCall[1]).toBeNull();
+  });
+
+  test('stay hidden when the art loads after playback ended', async () => {
+    const {notifications, nativeControls, loadImage} = setUpNotifications();
+    let resolveImage;
+    loadImage.mockReturnValue(new Promise(resolve => (resolveImage = resolve)));
+    await notifications.showPlayback(PLAYBACK);
+    await notifications.hidePlayback();
+    nativeControls.showControls.mockClear();
+
+    resolveImage({});
+    await sleep(0);
+
+    expect(nativeControls.showControls).not.toHaveBeenCalled();
+  });
+
+  test('are hidden when playback ends', async () => {
+    const {notifications, nativeControls} = setUpNotifications();
+    await notifications.showPlayback(PLAYBACK);
+    nativeControls.hideControls.mockClear();
+
+    await notifications.hidePlayback();
+
+    expect(nativeControls.hideControls).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -28,6 +28,7 @@ jest.mock('expo', () => ({
     addListener: () => ({remove() {}}),
     getAppVersion: () => '1.0.0',
     isPrivateProfileSupported: async () => true,
+    hideControls() {},
     isVpnActive: () => false,
     setBackgroundLock() {},
     setBlockedHosts: async () => {},

@@ -50,9 +50,7 @@ export const NativeModules = {
   NotifeeApiModule: {
     ANDROID_API_LEVEL: 36,
     ...createMockModule([
-      'cancelAllNotificationsWithIds',
       'cancelDisplayedNotifications',
-      'cancelNotification',
       'createChannel',
       'displayNotification',
       'requestPermission',
