@@ -46,6 +46,17 @@ export const CONFIG_PAGES = {
     body: `<div data-key="${btoa(`${cdn.url}/hls-ts/master.m3u8`)}"></div>`,
     expectedUrls: [`${cdn.url}/hls-ts/master.m3u8`],
   }),
+  'URL joined from constants': ({cdn}) => ({
+    body: `<script>
+      const base = '${cdn.url}' + '/hls-ts';
+      const source = \`\${base}/master.m3u8\`;
+    </script>`,
+    expectedUrls: [`${cdn.url}/hls-ts/master.m3u8`],
+  }),
+  'two videos in one minified script': ({site}) => ({
+    body: `<script>var a=/https?:\\/\\//,sources={intro:"/clip.mp4",lesson:"/ten-minutes.mp4"}</script>`,
+    expectedUrls: [`${site.url}/clip.mp4`, `${site.url}/ten-minutes.mp4`],
+  }),
   'configuration in an external script': ({site, cdn}) => ({
     body: `<script src="${site.addFile(
       '/config.js',

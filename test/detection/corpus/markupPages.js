@@ -97,6 +97,14 @@ export const MARKUP_PAGES = {
       expectedUrls: [`${cdn.url}/clip.mp4`],
     };
   },
+  'custom element with a source child': ({site}) => ({
+    body: '<amp-video><source src="/clip.mp4" type="video/mp4"></amp-video>',
+    expectedUrls: [`${site.url}/clip.mp4`],
+  }),
+  'template for a dialog': ({site}) => ({
+    body: '<template><video src="/clip.mp4"></video></template>',
+    expectedUrls: [`${site.url}/clip.mp4`],
+  }),
   'srcdoc frame': ({site}) => ({
     body: `<iframe srcdoc="<video src='/clip.mp4' controls></video>"></iframe>`,
     expectedUrls: [`${site.url}/clip.mp4`],

@@ -35,8 +35,8 @@ export async function readStreamText(body) {
 }
 
 /**
- * @param {XMLHttpRequest} xhr Completed.
- * @returns {string | null} Null where the body cannot be read synchronously.
+ * @param {XMLHttpRequest} xhr Completed, with any response type but 'blob'.
+ * @returns {string | null}
  */
 export function getXhrText({responseType, response}) {
   switch (responseType) {
@@ -46,8 +46,7 @@ export function getXhrText({responseType, response}) {
       return decodeStart(new Uint8Array(response));
     case 'document':
       return response && new XMLSerializer().serializeToString(response);
-    case 'blob':
-      return null;
+
     default:
       return response;
   }

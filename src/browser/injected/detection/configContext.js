@@ -117,7 +117,7 @@ function findVideoScope(literal) {
 function getGroupId(literal, videoScope) {
   const isAlternative =
     videoScope !== literal.scope ||
-    ALTERNATIVES_KEY.test(toWords(videoScope.key)) ||
+    (videoScope.isArray && ALTERNATIVES_KEY.test(toWords(videoScope.key))) ||
     (literal.isProperty && ALTERNATIVE_KEY.test(toWords(literal.key)));
   if (isAlternative && !groupIdByScope.has(videoScope)) {
     groupIdByScope.set(videoScope, createId());

@@ -15,10 +15,10 @@ export const MAX_TEXT_LENGTH = 1024 * 1024;
 const MAX_NESTING_DEPTH = 3;
 const MAX_RESULT_COUNT = 150;
 
-// 'aHR0c' is 'http' in Base64.
+// In Base64, 'aHR0c' starts a URL and 'eyJ' a JSON object.
 const MEDIA_HINT =
-  /m3u8|mp4|webm|mpegurl|\.(mpd|m4v|mov|mkv|ogv)\b|\bhls|dash\+xml|VideoObject|aHR0c/i;
-const BASE64_URL = /^aHR0c[\w+/]+=*$/;
+  /m3u8|mp4|webm|mpegurl|\.(mpd|m4v|mov|mkv|ogv)\b|\bhls|dash\+xml|VideoObject|aHR0c|\beyJ/i;
+const BASE64_TEXT = /^(aHR0c|eyJ)[\w+/]+=*$/;
 const URL_TEMPLATE = /[{}<>"\\*|]|\$\w+(%\w+)?\$|%[sd]\b/;
 const FILE_NAME_KEY = /name|title|label|text|alt|accept|ext|^download$|^id$/i;
 const OTHER_FILE = /\.(jpe?g|png|gif|webp|svg|vtt|srt|js|css|html?|mp3)$/i;
@@ -40,7 +40,7 @@ export function hasMediaHint(text) {
 
 function decodeValue(value) {
   try {
-    if (BASE64_URL.test(value)) {
+    if (BASE64_TEXT.test(value)) {
       return decodeBase64(value);
     }
     return /^(https?%3A|%2F|%7B)/i.test(value)
@@ -51,7 +51,7 @@ function decodeValue(value) {
   }
 }
 
-const isPathLike = text => /^(https?:|\.{0,2}\/)/.test(text);
+const isPathLike = text => /^(https?:|\.{0,2}\/)/i.test(text);
 
 /**
  * @param {string} value A URL, possibly encoded, or a player page's URL with the media URL as a parameter.
@@ -62,7 +62,7 @@ export function parseMediaUrl(value, declaredFormat) {
   const text = decodeValue(value.trim());
   const isUrl =
     !URL_TEMPLATE.test(text) &&
-    (isPathLike(text) ? !/\n/.test(text) : !/[\s=]/.test(text.split('?')[0]));
+    (isPathLike(text) ? !/\n/.test(text) : !/[\s=:]/.test(text.split('?')[0]));
   const url = isUrl ? resolveUrl(text) : null;
   if (!url || isSegmentUrl(url)) {
     return null;
@@ -92,7 +92,7 @@ function parseLiteral(literal) {
 /** Strings may hold JSON, markup or a query string of their own. */
 function findNestedMedia({value}, depth) {
   const text = decodeValue(value);
-  const isNested = depth < MAX_NESTING_DEPTH && /["'\s=]/.test(text);
+  const isNested = depth < MAX_NESTING_DEPTH && /["'\s=\]]/.test(text);
   return isNested ? findMediaInText(text, depth + 1) : [];
 }
 

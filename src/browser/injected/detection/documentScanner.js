@@ -1,6 +1,7 @@
 // Scans the document and its shadow trees when they change. Players announce
 // themselves through events, so this only looks for media that is not loading,
 // and can afford to wait.
+import {clamp} from '../../../utils/clamp.js';
 import {scanGlobalVariables} from './globalConfig.js';
 import {isolateErrors, runLater} from './hooks.js';
 import {scanElement, scanMediaDocument} from './markup.js';
@@ -10,25 +11,21 @@ import {releaseRemovedPlayers} from './players.js';
 import {refreshEarlierFindings} from './reporter.js';
 import {observeShadowRoots, walkTrees} from './shadowTrees.js';
 
-const MIN_SCAN_INTERVAL_MS = 100;
-// A scan waits this many times its own duration: under 1% of the main thread.
+// The first scan follows the load event, unless the page takes longer than this.
+const MAX_LOAD_WAIT_MS = 1000;
+// The next waits this many times the last one's duration, which keeps scanning
+// under 1% of the main thread's time.
 const SCAN_INTERVAL_FACTOR = 120;
+const MIN_SCAN_INTERVAL_MS = 100;
 const MAX_SCAN_INTERVAL_MS = 5000;
-const MAX_IDLE_WAIT_MS = 1000;
+const MAX_IDLE_WAIT_MS = 500;
 const OBSERVER_OPTIONS = {childList: true, attributes: true, subtree: true};
 
 const knownShadowRoots = new WeakSet();
 const scanElementSafely = isolateErrors(scanElement);
 let changeObserver = null;
-let isScanScheduled = false;
+let scanTimer = 0;
 let nextScanAtMs = 0;
-let shouldScanGlobals = false;
-
-// Declarative shadow roots are not made through attachShadow.
-function watchShadowRoot(root) {
-  changeObserver.observe(root, OBSERVER_OPTIONS);
-  listenToShadowRoot(root);
-}
 
 function listenToShadowRoot(root) {
   if (!knownShadowRoots.has(root)) {
@@ -39,53 +36,63 @@ function listenToShadowRoot(root) {
 
 function scanDocument() {
   const startMs = performance.now();
-  isScanScheduled = false;
+  scanTimer = 0;
   postPageInfo();
-  scanMediaDocument();
   changeObserver.observe(document, OBSERVER_OPTIONS);
-  walkTrees(document, scanElementSafely, watchShadowRoot);
+  walkTrees(document, scanElementSafely, root => {
+    changeObserver.observe(root, OBSERVER_OPTIONS);
+    // A declarative shadow root is not made through attachShadow.
+    listenToShadowRoot(root);
+  });
   releaseRemovedPlayers();
   refreshEarlierFindings();
-  if (shouldScanGlobals) {
-    shouldScanGlobals = false;
-    scanGlobalVariables();
-  }
-  const durationMs = performance.now() - startMs;
-  const intervalMs = Math.max(
-    MIN_SCAN_INTERVAL_MS,
-    durationMs * SCAN_INTERVAL_FACTOR,
-  );
-  nextScanAtMs = performance.now() + Math.min(intervalMs, MAX_SCAN_INTERVAL_MS);
+  const endMs = performance.now();
+  nextScanAtMs =
+    endMs +
+    clamp(
+      (endMs - startMs) * SCAN_INTERVAL_FACTOR,
+      MIN_SCAN_INTERVAL_MS,
+      MAX_SCAN_INTERVAL_MS,
+    );
 }
 
-function scheduleScan() {
+function scanLoadedDocument() {
+  scanMediaDocument();
+  scanDocument();
+  scanGlobalVariables();
+}
+
+function scheduleScan(scan, delayMs) {
+  clearTimeout(scanTimer);
+  scanTimer = runLater(() => {
+    // Safari has no requestIdleCallback.
+    if (window.requestIdleCallback) {
+      requestIdleCallback(isolateErrors(scan), {timeout: MAX_IDLE_WAIT_MS});
+    } else {
+      scan();
+    }
+  }, delayMs);
+}
+
+function handleChange() {
   // One change is enough to know; recording the rest would slow the page.
   changeObserver.disconnect();
-  if (isScanScheduled) {
-    return;
+  if (scanTimer === 0) {
+    scheduleScan(scanDocument, nextScanAtMs - performance.now());
   }
-  isScanScheduled = true;
-  runLater(() => {
-    if (window.requestIdleCallback) {
-      requestIdleCallback(isolateErrors(scanDocument), {
-        timeout: MAX_IDLE_WAIT_MS,
-      });
-    } else {
-      scanDocument();
-    }
-  }, nextScanAtMs - performance.now());
 }
 
 function handleLoadProgress() {
-  shouldScanGlobals = true;
-  scheduleScan();
+  const isLoaded = document.readyState === 'complete';
+  postPageInfo();
+  scheduleScan(scanLoadedDocument, isLoaded ? 0 : MAX_LOAD_WAIT_MS);
 }
 
 /** Idempotent. Call again when the window gets another document. */
 export function watchDocument() {
-  changeObserver ??= new MutationObserver(scheduleScan);
+  changeObserver ??= new MutationObserver(handleChange);
   document.addEventListener('readystatechange', handleLoadProgress);
-  if (document.readyState !== 'loading') {
+  if (scanTimer === 0) {
     handleLoadProgress();
   }
 }
@@ -93,8 +100,6 @@ export function watchDocument() {
 export function watchShadowRoots() {
   observeShadowRoots(root => {
     listenToShadowRoot(root);
-    if (document.readyState !== 'loading') {
-      scheduleScan();
-    }
+    handleChange();
   });
 }

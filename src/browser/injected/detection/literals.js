@@ -1,12 +1,13 @@
 // A tolerant scanner for the strings in JSON, JavaScript and markup. It never
 // evaluates the text, and runs in linear time.
+import {MAX_URL_LENGTH} from '../../detection/protocol.js';
 
 const TOKEN = new RegExp(
   [
     /"(?:[^"\\\n]+|\\.)*"?/,
     /'(?:[^'\\\n]+|\\.)*'?/,
     /`[^`]*`?/,
-    /https?:\\*\/\\*\/[^\s"'`<>\]]*[\w/=%-]/,
+    /https?:\\*\/\\*\/[^\s"'`<>[\]]*[\w/=%-]/,
     // An escape in a regular expression, which must not start a string or comment.
     /\\./,
     /\/\/.*|\/\*[^]*?(?:\*\/|$)/,
@@ -40,12 +41,45 @@ function unescapeText(text) {
   });
 }
 
-const isQuoted = token => '"\'`'.includes(token[0]);
+const isQuoted = token => /^["'`]/.test(token);
+const isComment = token => token[0] === '/';
 
-function readToken(token) {
+function removeQuotes(token) {
   // An apostrophe in prose opens a string that only the line's end closes.
-  const endIndex = token.endsWith(token[0]) ? -1 : token.length;
-  return unescapeText(isQuoted(token) ? token.slice(1, endIndex) : token);
+  return token.slice(1, token.endsWith(token[0]) ? -1 : token.length);
+}
+
+const readToken = token =>
+  unescapeText(isQuoted(token) ? removeQuotes(token) : token);
+
+/** Joins `base + '/a.mp4'` and `${base}/a.mp4` into one token where the text assigns `base` a string. */
+function foldConstants(tokens) {
+  const textByVariable = new Map();
+  const getText = token =>
+    isQuoted(token) ? removeQuotes(token) : textByVariable.get(token);
+  const fillTemplate = token => {
+    const filled = token.replace(
+      /\$\{(\w+)\}/g,
+      (match, name) => textByVariable.get(name) ?? match,
+    );
+    return filled.length > MAX_URL_LENGTH ? token : filled;
+  };
+  const folded = [];
+  const getLast = offset => folded[folded.length - offset] ?? '';
+
+  for (const token of tokens) {
+    if (getLast(2) === '=' && token !== '+') {
+      textByVariable.set(getLast(3), getText(getLast(1)));
+    }
+    const left = getLast(1) === '+' ? getText(getLast(2)) : undefined;
+    const right = left === undefined ? undefined : getText(token);
+    if (right !== undefined && left.length + right.length <= MAX_URL_LENGTH) {
+      folded.splice(-2, 2, `"${left}${right}"`);
+    } else {
+      folded.push(token[0] === '`' ? fillTemplate(token) : token);
+    }
+  }
+  return folded;
 }
 
 function createScope(key, parent, isArray) {
@@ -63,7 +97,9 @@ function getKeyBefore(tokens, index) {
  * @returns {Literal[]} Every whole string or bare URL. An operand of `+` is not whole.
  */
 export function findLiterals(text) {
-  const tokens = (text.match(TOKEN) ?? []).filter(token => token[0] !== '/');
+  const tokens = foldConstants(
+    (text.match(TOKEN) ?? []).filter(token => !isComment(token)),
+  );
   const literals = [];
   let scope = createScope('', null, false);
 

@@ -13,7 +13,7 @@ import {reportMedia} from './reporter.js';
 
 const IGNORED_ATTRIBUTE =
   /^(class|id|style|d|alt|title|type|accept|download|placeholder|poster|srcdoc|aria-.*)$|preview|thumb|hover|(^|-)(ads?|vast|preroll|(file)?name|title)(-|$)/;
-const IGNORED_ELEMENT = /^(img|audio|source|track|style|textarea)$/;
+const IGNORED_ELEMENT = /^(img|audio|track|style|textarea)$/;
 const LINK_ELEMENT = /^(a|area)$/;
 const VIDEO_META_NAME =
   /^(og:video(:url|:secure_url)?|twitter:player:stream|contenturl)$/i;
@@ -74,8 +74,9 @@ function findMediaInAttribute(element, name) {
 }
 
 function isScannedAttribute(element, name) {
-  // The player reports these itself, and a lazy one moves `data-src` to `src`.
-  const isPlayerSource = name === 'src' && element.localName === 'video';
+  // A media element reports its own sources.
+  const isPlayerSource =
+    name === 'src' && element.matches('video, video > source, audio > source');
   return (
     !isPlayerSource &&
     !IGNORED_ATTRIBUTE.test(name) &&
@@ -129,11 +130,19 @@ function scanAttributes(element) {
   }
 }
 
+function scanTemplate(template) {
+  if (hasChanged(template, template.content.childNodes.length)) {
+    findMediaInText(template.innerHTML).forEach(report => reportMedia(report));
+  }
+}
+
 /** @param {Element} element */
 export function scanElement(element) {
   const {localName} = element;
   if (localName === 'script' || localName === 'noscript') {
     scanScript(element);
+  } else if (localName === 'template') {
+    scanTemplate(element);
   } else if (localName === 'meta') {
     scanMeta(element);
   } else if (element.hasAttributes()) {

@@ -66,6 +66,13 @@ function createExchange(request, finalUrl, getHeader) {
   };
 }
 
+function inspectStream(exchange, body) {
+  readStreamText(body)
+    .then(text => inspectBody(exchange, text))
+    // The page sees an aborted or broken download on its own copy.
+    .catch(() => {});
+}
+
 const handleFetchResponse = isolateErrors((request, response) => {
   clearTimeout(request.slowTimer);
   if (response.type === 'opaque') {
@@ -78,9 +85,7 @@ const handleFetchResponse = isolateErrors((request, response) => {
     response.headers.get(name),
   );
   if (response.body && shouldReadBody(exchange)) {
-    readStreamText(response.clone().body)
-      .then(text => inspectBody(exchange, text))
-      .catch(() => {});
+    inspectStream(exchange, response.clone().body);
   } else {
     inspectHeaders(exchange);
   }
@@ -125,11 +130,12 @@ const handleXhrStateChange = isolateErrors(({target: xhr}) => {
     const exchange = createExchange(request, xhr.responseURL, name =>
       xhr.getResponseHeader(name),
     );
-    const text = shouldReadBody(exchange) ? getXhrText(xhr) : null;
-    if (text) {
-      inspectBody(exchange, text);
-    } else {
+    if (!shouldReadBody(exchange)) {
       inspectHeaders(exchange);
+    } else if (xhr.responseType === 'blob') {
+      inspectStream(exchange, new Response(xhr.response).body);
+    } else {
+      inspectBody(exchange, getXhrText(xhr) ?? '');
     }
   }
 });

@@ -36,14 +36,23 @@ let sizeObserver = null;
 
 const listVideos = () => [...loadByVideo.keys()];
 
-// Reading the size directly would force a layout while the page loads.
-function observeSize(video) {
-  sizeObserver ??= new IntersectionObserver(entries =>
-    entries.forEach(({target, boundingClientRect: {width, height}}) => {
-      playerByVideo.get(target).displayArea = Math.round(width * height);
+function handleSizes(entries) {
+  for (const {target, boundingClientRect} of entries) {
+    const player = playerByVideo.get(target);
+    const displayArea = Math.round(
+      boundingClientRect.width * boundingClientRect.height,
+    );
+    sizeObserver.unobserve(target);
+    if (displayArea !== player.displayArea) {
+      player.displayArea = displayArea;
       inspectVideo(target);
-    }),
-  );
+    }
+  }
+}
+
+// Reading the size directly would force a layout while the page loads.
+function requestSize(video) {
+  sizeObserver ??= new IntersectionObserver(handleSizes);
   sizeObserver.observe(video);
 }
 
@@ -51,7 +60,7 @@ function describePlayer(video, load) {
   if (!playerByVideo.has(video)) {
     playerByVideo.set(video, {id: createId()});
   }
-  observeSize(video);
+  requestSize(video);
   const {id, displayArea} = playerByVideo.get(video);
   const ownTracks = listSubtitleTracks(video);
   const usesFetchedTracks = ownTracks.length === 0 && loadByVideo.size === 1;
@@ -168,8 +177,5 @@ export function pausePlayers() {
 export function releaseRemovedPlayers() {
   listVideos()
     .filter(video => !video.isConnected && video.paused)
-    .forEach(video => {
-      loadByVideo.delete(video);
-      sizeObserver?.unobserve(video);
-    });
+    .forEach(video => loadByVideo.delete(video));
 }
