@@ -29,7 +29,7 @@ function FileField({fileName, isDisabled, onChange}) {
   return (
     <View style={styles.file}>
       <Icon name="document-text-outline" color="accentText" />
-      <AppText variant="bodyBold" numberOfLines={2} style={styles.fileName}>
+      <AppText variant="bodyBold" numberOfLines={1} style={styles.fileName}>
         {fileName}
       </AppText>
       <Button
@@ -196,6 +196,6 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.track,
   },
-  fileName: {flex: 1},
+  fileName: {flex: 1, minWidth: 0},
   progress: {minHeight: 48},
 }));

@@ -163,9 +163,11 @@ const styles = StyleSheet.create({
   status: {paddingHorizontal: space.gutter},
   categoryBar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    columnGap: space.md,
     marginVertical: -space.xs,
     paddingHorizontal: space.gutter,
   },
-  count: {flex: 1},
+  count: {flexGrow: 1},
 });

@@ -5,8 +5,11 @@ import {Button} from '../../components/Button.jsx';
 import {Icon} from '../../components/Icon.jsx';
 import {useServices} from '../../context/ServicesContext.js';
 import {ImportProgress} from '../../modals/playlists/ImportProgress.jsx';
-import {space} from '../../theme/tokens.js';
+import {MAX_BAR_FONT_SCALE, space} from '../../theme/tokens.js';
 import {usePlaylistActions} from './usePlaylistActions.js';
+
+// The status does not scroll, so it must leave room for the channels.
+const TEXT_PROPS = {maxFontSizeMultiplier: MAX_BAR_FONT_SCALE};
 
 /** A running refresh with Cancel, or a failed one with Retry. Otherwise nothing. */
 export function RefreshStatus({playlist, style}) {
@@ -32,10 +35,10 @@ export function RefreshStatus({playlist, style}) {
       <View style={[styles.row, style]}>
         <Icon name="alert-circle" size={20} color="errorText" />
         <View aria-live="polite" style={styles.texts}>
-          <AppText variant="secondaryBold" color="errorText">
+          <AppText variant="secondaryBold" color="errorText" {...TEXT_PROPS}>
             Couldn't refresh
           </AppText>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondary" color="textSecondary" {...TEXT_PROPS}>
             {errorMsg}
           </AppText>
         </View>

@@ -1,10 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
-  useAnimatedRef,
-  useScrollOffset,
+  useAnimatedReaction,
+  useAnimatedScrollHandler,
+  useSharedValue,
 } from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 import {Button} from '../../../components/Button.jsx';
 import {useMiniPlayerInset} from '../../../hooks/useMiniPlayerInset.js';
 import {formatDay} from '../../../playlists/playlistLabels.js';
@@ -22,6 +24,24 @@ const MIN_NOW_MARGIN_TICKS = 0.1;
 const OVERSCAN_WIDTH = 3 * TICK_WIDTH;
 const NOW_BUTTON_CLEARANCE = 72;
 
+/** The UI thread gets every offset; React re-renders once per half hour. */
+function useTimelineScroll(initialTickIndex) {
+  const scrollOffset = useSharedValue(initialTickIndex * TICK_WIDTH);
+  const [firstTickIndex, setFirstTickIndex] = useState(initialTickIndex);
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.set(event.contentOffset.x);
+  });
+  useAnimatedReaction(
+    () => Math.floor(scrollOffset.get() / TICK_WIDTH),
+    (tickIndex, previousTickIndex) => {
+      if (tickIndex !== previousTickIndex) {
+        scheduleOnRN(setFirstTickIndex, tickIndex);
+      }
+    },
+  );
+  return {scrollOffset, firstTickIndex, handleScroll};
+}
+
 /**
  * Channels down and time across, virtualised in both directions.
  *
@@ -36,15 +56,14 @@ const NOW_BUTTON_CLEARANCE = 72;
 export function GuideGrid({channels, guide, nowMs, listKey, ...rowHandlers}) {
   const viewportWidth = useWindowDimensions().width - CHANNEL_COLUMN_WIDTH;
   const bottomInset = useMiniPlayerInset();
-  const scrollRef = useAnimatedRef();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollRef = useRef(null);
   const [timeline] = useState(() => createTimeline(nowMs));
   const nowOffset = timeline.getOffset(nowMs);
   const nowTickIndex = Math.floor(
     nowOffset / TICK_WIDTH - MIN_NOW_MARGIN_TICKS,
   );
-  // Rounded to half hours, so that scrolling re-renders the rows rarely.
-  const [firstTickIndex, setFirstTickIndex] = useState(nowTickIndex);
+  const {scrollOffset, firstTickIndex, handleScroll} =
+    useTimelineScroll(nowTickIndex);
   const visibleFrom = firstTickIndex * TICK_WIDTH;
   const visibleTo = visibleFrom + viewportWidth + TICK_WIDTH;
 
@@ -74,11 +93,7 @@ export function GuideGrid({channels, guide, nowMs, listKey, ...rowHandlers}) {
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         onContentSizeChange={() => scrollToNow(false)}
-        onScroll={({nativeEvent}) =>
-          setFirstTickIndex(
-            Math.floor(nativeEvent.contentOffset.x / TICK_WIDTH),
-          )
-        }>
+        onScroll={handleScroll}>
         <View style={{width: CHANNEL_COLUMN_WIDTH + timeline.width}}>
           <TimeRuler
             timeline={timeline}
