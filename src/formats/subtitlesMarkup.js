@@ -12,6 +12,8 @@ const FOREIGN_MARKUP =
 const BRACED_STYLE_TAG = /\{(\/?[biu])\}/gi;
 const LINE_BREAK_TAG = /<br ?\/?>/gi;
 const TOP_ALIGNMENT_CODE = /\{\\an[789]/;
+// Anything but <b>, <i> and <u> around text, which most cues are limited to.
+const UNUSUAL_MARKUP = /[&{]|-->|<(?!\/[biu]>|[biu]>[^\s<])|^<\//;
 const INLINE_TIMESTAMP = /<(?:(\d+):)?(\d\d):(\d\d\.\d{3})>/g;
 
 function toVttToken(token, tagName, classNames, verbatimTag, reference) {
@@ -28,7 +30,7 @@ function toVttToken(token, tagName, classNames, verbatimTag, reference) {
  * @returns {import('./subtitlesCues.js').Cue}
  */
 export function normalizeCueMarkup(cue) {
-  if (!/[<>&{]/.test(cue.text)) {
+  if (!UNUSUAL_MARKUP.test(cue.text)) {
     return cue;
   }
   const text = removeBlankLines(
