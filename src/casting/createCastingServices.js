@@ -70,8 +70,13 @@ export function createCastingServices(dependencies) {
     stores: [settings.store, sleepTimer.store],
   };
   const playback = createPlayback({...core, sleepTimer, autoAdvance});
-  const resumePoints = createResumePoints({...core, playback, selectionStore});
   const rejoin = createRejoin({...core, selectionStore, sleepTimer});
+  const resumePoints = createResumePoints({
+    ...core,
+    playback,
+    selectionStore,
+    rejoin,
+  });
   const connectActions = createConnectActions({...core, playback, rejoin});
   const tracks = createTracks({...core, subtitleStyle});
   const sessionStores = createSessionStores(core);

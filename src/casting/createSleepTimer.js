@@ -42,7 +42,7 @@ export function createSleepTimer({
     const isViewerAwake =
       (event.type === 'controlChanged' && event.value === 'playing') ||
       (event.type === 'itemRequested' && event.request.direction !== 'next');
-    if (event.type === 'sessionClosed') {
+    if (state.link === 'closed') {
       // A pending request means that playback is moving to another TV.
       if (!state.pendingRequest) {
         cancel();

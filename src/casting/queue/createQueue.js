@@ -3,6 +3,7 @@ import {persistStore} from '../../storage/persistStore.js';
 import {clamp} from '../../utils/clamp.js';
 import {createId} from '../../utils/createId.js';
 import {canPlayOn} from '../session/sessionState.js';
+import * as queueEdits from './queueEdits.js';
 import * as queueModel from './queueModel.js';
 
 const ENTRIES_RECORD_NAME = 'queue';
@@ -25,12 +26,23 @@ function assignUniqueIds(items, takenIds = new Set()) {
   });
 }
 
+// Unchanged rows keep their identity, so the list does not render them again.
+const listedItemByEntry = new WeakMap();
+
+function toListedItem(entry, order) {
+  if (listedItemByEntry.get(entry)?.order !== order) {
+    listedItemByEntry.set(entry, {...entry.item, order, error: entry.error});
+  }
+  return listedItemByEntry.get(entry);
+}
+
 const toListedItems = entries =>
-  entries.flatMap((entry, order) =>
-    queueModel.isListed(entry)
-      ? {...entry.item, order, error: entry.error}
-      : [],
-  );
+  entries
+    .map(
+      (entry, order) =>
+        queueModel.isListed(entry) && toListedItem(entry, order),
+    )
+    .filter(Boolean);
 
 function applySessionEvent(model, {event, state, previous}) {
   switch (event.type) {
@@ -114,7 +126,7 @@ export function createQueue({machine, storage, notices, itemLock}) {
 
   function addItems(items) {
     const takenIds = new Set([...queuedIds, getModel().currentItem?.id]);
-    const model = queueModel.appendEntries(
+    const model = queueEdits.appendEntries(
       getModel(),
       assignUniqueIds(items, takenIds),
     );
@@ -154,7 +166,7 @@ export function createQueue({machine, storage, notices, itemLock}) {
     );
     const keptStartIndex = startIndex - firstIndex;
     updateModel(model =>
-      queueModel.replaceEntries(model, keptItems, keptStartIndex),
+      queueEdits.replaceEntries(model, keptItems, keptStartIndex),
     );
     if (hadListedItems) {
       showUndo('Up Next replaced', () =>
@@ -173,7 +185,12 @@ export function createQueue({machine, storage, notices, itemLock}) {
         fieldNames: ['isShuffled', 'repeatMode'],
       }),
     ]);
-    updateModel(model => queueModel.restoreEntries(model, entries ?? []));
+    updateModel(model =>
+      queueEdits.restoreEntries(
+        model,
+        (entries ?? []).filter(entry => entry?.item?.id),
+      ),
+    );
     unsubscribers.push(modelStore.subscribe(saveEntries));
   }
 
@@ -183,10 +200,10 @@ export function createQueue({machine, storage, notices, itemLock}) {
       addItems,
       removeItem,
       moveItem: (fromIndex, toIndex) =>
-        updateModel(model => queueModel.moveEntry(model, fromIndex, toIndex)),
+        updateModel(model => queueEdits.moveEntry(model, fromIndex, toIndex)),
       clear: () => modelStore.setState({entries: [], previousItems: []}),
       setShuffle: isShuffled =>
-        updateModel(model => queueModel.setShuffle(model, isShuffled)),
+        updateModel(model => queueEdits.setShuffle(model, isShuffled)),
       setRepeatMode: repeatMode => modelStore.setState({repeatMode}),
       listAllItems: () => getModel().entries.map(({item}) => item),
     },

@@ -36,6 +36,7 @@ export function createResumePoints({
   clock,
   playback,
   selectionStore,
+  rejoin,
   storage,
   notices,
 }) {
@@ -149,6 +150,7 @@ export function createResumePoints({
 
       async clear() {
         store.setState({points: []});
+        rejoin.forgetClosedSession();
         await Promise.all([
           storage.removeRecord(RECORD_NAME),
           selectionStore.clear(),

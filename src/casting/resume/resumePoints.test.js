@@ -100,6 +100,15 @@ test('Undo brings a removed point back', async () => {
   expect(app.getPoints()).toEqual(points);
 });
 
+test('Clear leaves no trace of a video that was left playing', async () => {
+  const app = await startFakeCasting();
+  await app.cast(createVideo('film'), {startSec: 100});
+  app.session.disconnect();
+  await app.resumePoints.clear();
+  await app.storage.flushWrites();
+  expect(app.getStoredText()).not.toContain('film');
+});
+
 test('only the newest points are kept', async () => {
   const app = await startFakeCasting();
   for (let index = 0; index <= MAX_RESUME_POINT_COUNT; index += 1) {

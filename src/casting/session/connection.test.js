@@ -202,6 +202,18 @@ describe('losing a TV', () => {
     expect(app.tv.getStatus().state).toBe('paused');
   });
 
+  test('Stop casting pressed during a drop reaches the TV afterwards', async () => {
+    const app = await startFakeCasting();
+    await app.cast(createVideo('film'));
+    app.tv.setReceivers([]);
+    app.tv.dropConnection();
+    app.session.stopCasting();
+    await advanceSec(3);
+    app.tv.setReceivers([TV]);
+    await advanceSec(3);
+    expect(app.tv.getStatus().state).toBe('idle');
+  });
+
   test('a drop during a load does not fail the item', async () => {
     const app = await startFakeCasting();
     app.session.castItem(createVideo('film'));

@@ -1,6 +1,7 @@
 import {createCloseNotice, getConnectMessage} from '../errorMessages.js';
+import {findAdvance, isMediaOfLoad} from './loadIdentity.js';
 import {explainIdleReceiver} from './outage.js';
-import {hasSession} from './sessionState.js';
+import {hasSession, isActive} from './sessionState.js';
 
 const RECONNECT_INTERVAL_MS = 1000;
 const RECONNECT_TIMEOUT_MS = 20_000;
@@ -20,7 +21,11 @@ export function createConnection({
   timers,
   clock,
 }) {
+  // `open` waits for this, so that a new connection cannot cut off the stop.
   let pendingStop = null;
+
+  const join = receiver =>
+    castReceiver.connect(receiver.id, {receiver, isJoinOnly: true});
 
   /** Returns a check of whether the current connection attempt still stands. */
   function captureConnection() {
@@ -50,13 +55,8 @@ export function createConnection({
   async function open(receiver, {isRejoin = false} = {}) {
     machine.dispatch('connectStarted', {receiver, isRejoin});
     const isCurrent = captureConnection();
-    const connect = () =>
-      castReceiver.connect(receiver.id, {
-        receiver,
-        isJoinOnly: isRejoin,
-        onApprovalRequired: () =>
-          isCurrent() && machine.dispatch('approvalRequested'),
-      });
+    const onApprovalRequired = () =>
+      isCurrent() && machine.dispatch('approvalRequested');
     if (pendingStop) {
       await pendingStop;
     }
@@ -65,8 +65,8 @@ export function createConnection({
     }
     try {
       const status = await (isRejoin
-        ? retryConnect(connect, isCurrent)
-        : connect());
+        ? retryConnect(() => join(receiver), isCurrent)
+        : castReceiver.connect(receiver.id, {receiver, onApprovalRequired}));
       if (isCurrent()) {
         machine.dispatch('connected', {receiver, status});
       }
@@ -81,13 +81,35 @@ export function createConnection({
     }
   }
 
-  /** `open` waits for this, so that a new connection cannot cut off the stop. */
-  async function stopReceiver() {
-    // The session is over whether or not the TV acknowledges.
-    const stop = castReceiver.stop().catch(() => {});
-    await Promise.race([stop, timers.wait(STOP_TIMEOUT_MS)]);
-    castReceiver.disconnect();
-    pendingStop = null;
+  /** Stops a TV that the app had lost, unless it plays something else by now. */
+  async function rejoinAndStop(lostState, isCurrent) {
+    const {receiver, load} = lostState;
+    const {media} = await retryConnect(() => join(receiver), isCurrent);
+    if (!isCurrent()) {
+      return;
+    }
+    if (isMediaOfLoad(media, load) || findAdvance(media, lostState)) {
+      await castReceiver.stop();
+    } else {
+      castReceiver.disconnect();
+    }
+  }
+
+  async function stopReceiver(closedState) {
+    const isCurrent = captureConnection();
+    const isAcknowledged =
+      closedState.link === 'open' &&
+      (await Promise.race([
+        castReceiver.stop().then(
+          () => true,
+          () => false,
+        ),
+        timers.wait(STOP_TIMEOUT_MS),
+      ]));
+    if (!isAcknowledged && isCurrent()) {
+      // The session is over whether or not the TV can still be reached.
+      rejoinAndStop(closedState, isCurrent).catch(() => {});
+    }
   }
 
   /**
@@ -95,14 +117,15 @@ export function createConnection({
    * @param {{shouldStop?: boolean}} [options] `shouldStop` also ends playback on the TV.
    */
   async function close(reason, {shouldStop = false} = {}) {
-    const {link, receiver} = machine.getState();
+    const state = machine.getState();
     machine.dispatch('sessionClosed', {reason, shouldStop});
-    if (shouldStop && link === 'open') {
-      pendingStop = stopReceiver();
+    if (shouldStop && hasSession(state)) {
+      pendingStop = stopReceiver(state).finally(() => (pendingStop = null));
     } else if (!pendingStop) {
       castReceiver.disconnect();
     }
-    const notice = receiver && createCloseNotice(reason, receiver.friendlyName);
+    const notice =
+      state.receiver && createCloseNotice(reason, state.receiver.friendlyName);
     if (notice) {
       notices.show(notice);
     }
@@ -113,10 +136,7 @@ export function createConnection({
   async function joinAgain(isCurrent) {
     const {receiver} = machine.getState();
     try {
-      return await castReceiver.connect(receiver.id, {
-        receiver,
-        isJoinOnly: true,
-      });
+      return await join(receiver);
     } catch (error) {
       const shouldLaunch =
         error.code === 'notPlaying' &&
@@ -182,7 +202,8 @@ export function createConnection({
       return;
     }
     if (reason === 'takenOver') {
-      close('takenOver');
+      // An idle TV also leaves the casting screen by itself after a few minutes.
+      close(isActive(machine.getState()) ? 'takenOver' : 'playbackGone');
     } else {
       reconnect();
     }
@@ -191,7 +212,6 @@ export function createConnection({
   return {
     open,
     close,
-    reconnect,
     sendWhenOpen,
     dispose() {
       unsubscribeFromClock();

@@ -59,14 +59,21 @@ export function createControls({
     };
   }
 
+  async function sendSeek(positionSec) {
+    const state = machine.getState();
+    // A TV that advances by itself would apply the seek to the next item.
+    if (isAboutToEnd(state) && state.sentUpcoming.length > 0) {
+      return;
+    }
+    await (state.load.mode === 'joined'
+      ? loader.reloadItem()
+      : castReceiver.seek(positionSec));
+  }
+
   const changePhase = createControl('phase', phase =>
     phase === 'paused' ? castReceiver.pause() : castReceiver.play(),
   );
-  const changePosition = createControl('positionSec', positionSec =>
-    machine.getState().load.mode === 'joined'
-      ? loader.reloadItem()
-      : castReceiver.seek(positionSec),
-  );
+  const changePosition = createControl('positionSec', sendSeek);
   const changeSpeed = createControl('speed', rate =>
     castReceiver.setRate(rate),
   );
@@ -88,12 +95,9 @@ export function createControls({
   }
 
   function seek(positionSec) {
-    const state = machine.getState();
-    // A TV that advances by itself would apply the seek to the next item.
-    const mayHaveAdvanced =
-      isAboutToEnd(state) && state.sentUpcoming.length > 0;
-    if (isSeekable() && !mayHaveAdvanced && Number.isFinite(positionSec)) {
-      changePosition(clamp(positionSec, 0, state.durationSec ?? Infinity));
+    if (isSeekable() && Number.isFinite(positionSec)) {
+      const maxSec = machine.getState().durationSec ?? Infinity;
+      changePosition(clamp(positionSec, 0, maxSec));
     }
   }
 

@@ -172,6 +172,13 @@ export function createRejoin({
     getReceiverToRejoin: () =>
       snapshot?.shouldRejoin ? snapshot.receiver : null,
 
+    /** Deletes the record of a TV that was left playing. */
+    forgetClosedSession() {
+      if (!hasSession(machine.getState())) {
+        saveSnapshot(null);
+      }
+    },
+
     async restore() {
       const record = await storage.readRecord(RECORD_NAME, isValidRecord);
       if (record) {

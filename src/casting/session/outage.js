@@ -3,6 +3,8 @@ import {isActive, isServedByPhone, selectPositionSec} from './sessionState.js';
 // After a longer outage the viewer may have moved on, so the app neither
 // launches anything on the TV nor assumes that it kept playing.
 const MAX_BRIEF_OUTAGE_MS = 60_000;
+// With nothing playing, there is less to keep and the TV may show another app.
+const MAX_IDLE_OUTAGE_MS = 15_000;
 const END_TOLERANCE_SEC = 2;
 
 export const isLongOutage = ({lostAtMs}) =>
@@ -39,7 +41,7 @@ export function explainIdleReceiver(state) {
     return 'unknown';
   }
   if (!isActive(state)) {
-    return 'expected';
+    return nowMs - state.lostAtMs < MAX_IDLE_OUTAGE_MS ? 'expected' : 'unknown';
   }
   if (hasPlayedEverything(state, nowMs)) {
     return 'finished';

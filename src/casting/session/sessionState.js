@@ -71,6 +71,8 @@ export const NO_PLAYBACK = {
   isLive: false,
   speed: 1,
   tracks: [],
+  /** The last status about `load`, without the viewer's held controls. */
+  reportedStatus: null,
   error: null,
   /** Controls whose value comes from the viewer until the TV has caught up. */
   heldControls: [],
@@ -138,11 +140,12 @@ export function selectPositionSec(state, nowMs = Date.now()) {
   );
 }
 
-/** Whether the TV is playing the last second of the item, or has already left it. */
-export const isAboutToEnd = state =>
-  state.phase === 'playing' &&
-  state.durationSec !== null &&
-  state.durationSec - selectPositionSec(state) < 1;
+/** Whether the TV, by its own last report, is in the item's last second or has left it. */
+export const isAboutToEnd = ({reportedStatus, load, durationSec}) =>
+  reportedStatus !== null &&
+  reportedStatus.state !== 'paused' &&
+  durationSec !== null &&
+  durationSec - load.positionOffsetSec - getPositionSec(reportedStatus) < 1;
 
 /** A lost TV may be off, so its position stays at the last one known. */
 export const selectConfirmedPositionSec = state =>

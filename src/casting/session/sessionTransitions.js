@@ -65,6 +65,7 @@ function getPlaybackChanges(state, {status, nowMs}) {
     hasStarted: state.hasStarted || !isLoading,
     durationSec: state.isLive ? null : (durationSec ?? state.durationSec),
     tracks: status.tracks,
+    reportedStatus: status,
   };
 }
 
@@ -159,6 +160,7 @@ export const TRANSITIONS = {
       ...getLoadChanges(state.item, load),
       durationSec: load.isLive ? null : (load.durationSec ?? state.durationSec),
       loadedSelection: selection,
+      reportedStatus: null,
       upcoming: [],
       sentUpcoming: [],
     }),

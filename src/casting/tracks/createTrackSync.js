@@ -33,6 +33,9 @@ function findExpectedTextTrack(state) {
 const findExpectedAudioTrack = state =>
   listStreamTracks(state, 'audio')[state.selection.audioTrackIndex];
 
+const findActiveTrackId = ({tracks}, type) =>
+  tracks.find(track => track.type === type && track.isActive)?.id ?? null;
+
 /**
  * Makes the TV follow the selection: by a track command where that is enough,
  * else by a reload. After a reload it selects the same stream tracks again.
@@ -45,7 +48,7 @@ export function createTrackSync({
   timers,
 }) {
   // Per track type, so that a choice made later on the TV is not overridden.
-  const sentCommandKeys = {};
+  const appliedChoices = {};
   const debounceTimer = timers.createTimer(() => requestSync());
 
   /** Falls back to the playlist's rendition when the TV refuses to switch. */
@@ -81,23 +84,23 @@ export function createTrackSync({
     ) {
       return;
     }
-    const commandKey = `${state.connectionNumber}:${state.load.id}:${track?.id}`;
-    const isFirstOfLoad = !sentCommandKeys[type]?.includes(state.load.id);
-    const activeTrack =
-      state.tracks.find(each => each.type === type && each.isActive) ?? null;
-    if (sentCommandKeys[type] === commandKey) {
-      return;
-    }
-    sentCommandKeys[type] = commandKey;
-    if (isFirstOfLoad && activeTrack === track) {
+    const trackId = track?.id ?? null;
+    const applied = appliedChoices[type];
+    // A status can lag behind a command, so the last command of this load counts.
+    const currentTrackId =
+      applied?.load === state.load
+        ? applied.trackId
+        : findActiveTrackId(state, type);
+    appliedChoices[type] = {load: state.load, trackId};
+    if (trackId === currentTrackId) {
       return;
     }
     try {
-      await castReceiver.selectTrack(type, track?.id ?? null);
+      await castReceiver.selectTrack(type, trackId);
     } catch {
+      appliedChoices[type] = null;
       const latestState = machine.getState();
       if (latestState.load === state.load && isSettled(latestState)) {
-        sentCommandKeys[type] = null;
         handleRefusal(type, track);
       }
     }

@@ -11,6 +11,7 @@ import {
 
 const MAX_OFFSET_SEC = 10;
 const OFFSET_DEBOUNCE_MS = 600;
+const INPUT_NAMES = ['item', 'load', 'selection', 'tracks', 'capabilities'];
 const INVALID_FILE_MESSAGE = 'Invalid subtitle file';
 
 /** Subtitles, audio tracks and quality of the current item. */
@@ -131,7 +132,11 @@ export function createTracks(dependencies) {
 
   const unsubscribers = [
     disposeSync,
-    machine.subscribe(publishState),
+    machine.subscribe(({state, previous}) => {
+      if (INPUT_NAMES.some(name => state[name] !== previous[name])) {
+        publishState();
+      }
+    }),
     subtitleStyle.store.subscribe(publishState),
   ];
 

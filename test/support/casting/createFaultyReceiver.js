@@ -28,6 +28,7 @@ export function createFaultyReceiver(getRandom) {
   let connectionNumber = 0;
   let lastArrivalMs = 0;
   let isReachable = true;
+  let isOpen = false;
   let isFaulty = true;
 
   const hasFault = probability => isFaulty && getRandom() < probability;
@@ -69,8 +70,6 @@ export function createFaultyReceiver(getRandom) {
     return outcome.value;
   }
 
-  let isOpen = false;
-
   return {
     ...tv,
     ...Object.fromEntries(
@@ -102,5 +101,7 @@ export function createFaultyReceiver(getRandom) {
       tv.dropConnection();
     },
     stopFaults: () => (isFaulty = false),
+    /** One of the polls that a real `CastReceiver` also makes while the TV is paused. */
+    pollStatus: () => isOpen && statuses.emit(tv.getStatus()),
   };
 }

@@ -1,0 +1,48 @@
+import {createCastingFixture} from '../support/createCastingFixture.js';
+import {startTestRenderer} from '../support/dlnaRenderer/startTestRenderer.js';
+import {waitUntil} from '../support/waitUntil.js';
+
+let app;
+let tv;
+
+beforeEach(async () => {
+  tv = await startTestRenderer();
+  app = await createCastingFixture({
+    tv,
+    receiverOptions: {sockets: tv.sockets, timeouts: {dlnaPollIntervalMs: 100}},
+  });
+  await app.connect();
+});
+
+afterEach(async () => {
+  await app.close();
+  await tv.close();
+});
+
+const createFilm = title =>
+  app.createWebItem(`ten-minutes.mp4?id=${title}`, {title});
+const getLoadCount = () => tv.getActions('SetAVTransportURI').length;
+
+test('the phone loads the next item when one ends', async () => {
+  const short = app.createWebItem('three-seconds.mp4');
+  await app.session.castItems([short, createFilm('next')], 0);
+  await waitUntil(() => tv.getMedia().title === 'next');
+  expect(app.getQueueTitles()).toEqual([]);
+});
+
+test('a restart recognises the item by its URL and does not load it again', async () => {
+  await app.session.castItem(createFilm('a'));
+  await app.restartApp();
+  await waitUntil(() => app.getSession().state === 'playing');
+  expect(app.getSession().item.title).toBe('a');
+  expect(getLoadCount()).toBe(1);
+});
+
+test("another app's media ends the session", async () => {
+  await app.session.castItem(createFilm('a'));
+  tv.takeOver();
+  await waitUntil(() => app.getSession().receiver === null);
+  expect(app.shownNotices).toMatchObject([
+    {message: 'Disconnected from Bedroom TV'},
+  ]);
+});
