@@ -11,6 +11,9 @@ const SERVICE = {
   txt: {fn: 'Living room'},
 };
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
 function startBrowsing() {
   const listeners = {onFound: jest.fn(), onLost: jest.fn(), onError: jest.fn()};
   const unsubscribe = serviceDiscovery.browse('googlecast', listeners);
@@ -54,6 +57,16 @@ test('reports a failed scan but not one unresolved service', () => {
   emit('Error', {message: 'Scan failed'});
 
   expect(onError.mock.calls).toEqual([[new Error('Scan failed')]]);
+});
+
+test('scans again after a failed scan', () => {
+  const {emit} = startBrowsing();
+  RNZeroconf.scan.mockClear();
+
+  emit('Error', {message: 'Policy denied'});
+  jest.advanceTimersByTime(1000);
+
+  expect(RNZeroconf.scan).toHaveBeenCalledTimes(1);
 });
 
 test('unsubscribing stops the scan and its reports', () => {
