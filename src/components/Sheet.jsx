@@ -69,6 +69,8 @@ export function Sheet({
           backgroundStyle={styles.background}
           containerStyle={isCovered && styles.covered}
           enableContentPanningGesture={canDrag && !hasSliders}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={canDrag}
           handleIndicatorStyle={styles.handle}
           onClose={dismissSheet}
