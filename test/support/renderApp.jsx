@@ -95,7 +95,10 @@ export async function renderApp({
     });
   }
 
-  await screen.findByRole('tab', {name: 'Browser'});
+  await screen.findByRole('tab', {
+    name: 'Browser',
+    includeHiddenElements: true,
+  });
   return {platform, services, webView, restartApp};
 }
 
