@@ -106,6 +106,24 @@ test('a stream URL typed into the address bar can be cast', async () => {
   expect(await screen.findByText('LIVE')).toBeOnTheScreen();
 });
 
+test('a link to a blocklisted pop-up opens only after Open', async () => {
+  const adUrl = 'http://serve.popads.net/offer';
+  const hostRules = [`MAP serve.popads.net ${new URL(site.url).host}`];
+  const {webView} = await renderApp({chromiumOptions: {hostRules}});
+  const url = site.addPage(
+    '/news',
+    `<a target="_blank" href="${adUrl}">Play</a>`,
+  );
+  await visitPage(url);
+
+  await webView.findPage(url).click('a');
+  await screen.findByText('Pop-up blocked');
+  expect(screen.getByRole('button', {name: 'Show 1 tab'})).toBeOnTheScreen();
+
+  await pressButton('Open');
+  await screen.findByRole('button', {name: 'Show 2 tabs'});
+});
+
 if (Platform.OS === 'android') {
   test("the back button closes the sheet, then goes through the page's history to the start page", async () => {
     const pressBack = () =>

@@ -13,8 +13,8 @@ import {usePageField} from './useTabState.js';
 
 export const ADDRESS_PLACEHOLDER = 'Search or enter address';
 
-// On a narrower screen the host needs the space, and the menu has Reload.
-const MIN_WIDTH_FOR_RELOAD = 375;
+// A narrower bar has a short placeholder and leaves Reload to the menu.
+const MIN_WIDE_BAR_WIDTH = 375;
 
 function getAddressIcon(url, hasError) {
   if (!url) {
@@ -24,7 +24,7 @@ function getAddressIcon(url, hasError) {
   return isSecure ? 'lock-closed' : 'information-circle-outline';
 }
 
-function AddressButton({tab, onPress}) {
+function AddressButton({tab, placeholder, onPress}) {
   const hasError = usePageField(tab.id, 'error') !== null;
   const host = getDisplayHost(tab.url);
   const hintColor = tab.isPrivate ? 'privateTextSecondary' : 'textSecondary';
@@ -54,7 +54,7 @@ function AddressButton({tab, onPress}) {
           color={host ? 'text' : hintColor}
           ellipsizeMode={host ? 'head' : 'tail'}
           {...textProps}>
-          {host || ADDRESS_PLACEHOLDER}
+          {host || placeholder}
         </AppText>
       </View>
     </Touchable>
@@ -83,7 +83,7 @@ function ReloadButton({tab}) {
  */
 export function AddressBar({tab, onEdit, onOpenMenu}) {
   const {navigation} = useServices().browser;
-  const {width} = useWindowDimensions();
+  const isWide = useWindowDimensions().width >= MIN_WIDE_BAR_WIDTH;
   const hasPage = tab.url !== '';
   return (
     <HeaderBar>
@@ -96,8 +96,12 @@ export function AddressBar({tab, onEdit, onOpenMenu}) {
         />
       )}
       <HeaderField isPrivate={tab.isPrivate} style={!hasPage && styles.inset}>
-        <AddressButton tab={tab} onPress={onEdit} />
-        {hasPage && width >= MIN_WIDTH_FOR_RELOAD && <ReloadButton tab={tab} />}
+        <AddressButton
+          tab={tab}
+          placeholder={isWide ? ADDRESS_PLACEHOLDER : 'Search'}
+          onPress={onEdit}
+        />
+        {hasPage && isWide && <ReloadButton tab={tab} />}
       </HeaderField>
       <TabCountButton isPrivate={tab.isPrivate} />
       <CastButton />

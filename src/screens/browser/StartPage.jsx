@@ -91,7 +91,7 @@ function FirstSearchPrompt({onEditAddress}) {
       <EmptyState
         icon="compass-outline"
         title="Find something to watch"
-        message="Open a page with a video. Your bookmarks and recent pages will appear here."
+        message="Bookmarks and the pages you visit will appear here."
         actions={[action]}
       />
     </View>
@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: space.xs,
   },
-  tileArt: {width: 60, height: 60, borderRadius: 16},
+  tileArt: {width: 56, height: 56, borderRadius: 16},
   centered: {flexGrow: 1, justifyContent: 'center'},
   startButton: {margin: space.gutter},
 });
