@@ -52,6 +52,7 @@ const USUAL_RUN = new RegExp(
  *   '' for what the line lacks.
  */
 
+// The same shape as the result of `readUsualEntry`, which keeps their reader fast.
 const createFields = () => ({
   title: '',
   tvgId: '',
@@ -157,24 +158,33 @@ export function readAttributes(line, startIndex) {
  *   Null for any other spelling. `url` is '' when it was not read.
  */
 export function readUsualEntry(text, startIndex) {
-  const fields = createFields();
-  let index = startIndex;
-  for (;;) {
-    USUAL_RUN.lastIndex = index;
-    const match = USUAL_RUN.exec(text);
+  let tvgId = '';
+  let tvgName = '';
+  let logoUrl = '';
+  let group = '';
+  let match;
+  USUAL_RUN.lastIndex = startIndex;
+  do {
+    match = USUAL_RUN.exec(text);
     if (match[0] === '') {
       return null;
     }
-    index = USUAL_RUN.lastIndex;
-    fields.tvgId = match[1]?.trim() ?? fields.tvgId;
-    fields.tvgName = match[2]?.trim() ?? fields.tvgName;
-    fields.logoUrl = match[3]?.trim() ?? fields.logoUrl;
-    fields.group = match[4]?.trim() ?? fields.group;
-    if (match[5] !== undefined) {
-      fields.title = match[5].trim();
-      fields.url = match[6]?.trim() ?? '';
-      fields.endIndex = index;
-      return fields;
-    }
-  }
+    tvgId = match[1]?.trim() ?? tvgId;
+    tvgName = match[2]?.trim() ?? tvgName;
+    logoUrl = match[3]?.trim() ?? logoUrl;
+    group = match[4]?.trim() ?? group;
+  } while (match[5] === undefined);
+
+  return {
+    title: match[5].trim(),
+    tvgId,
+    tvgName,
+    logoUrl,
+    group,
+    referer: '',
+    userAgent: '',
+    epgUrl: '',
+    url: match[6]?.trim() ?? '',
+    endIndex: USUAL_RUN.lastIndex,
+  };
 }

@@ -5,6 +5,7 @@ import {
   extractHeaderSuffix,
   HEADER_READER_BY_TAG,
 } from './m3uHeaders.js';
+import {getFileName, isUrlShaped, resolveUrl} from './m3uUrls.js';
 
 export const MAX_CHANNEL_COUNT = 20_000;
 // Leaves room for a logo that is embedded as a data URL.
@@ -16,9 +17,6 @@ const HEADER_TAG = '#EXTM3U';
 const ENTRY_TAG = '#EXTINF';
 const HASH = 0x23;
 const HLS_TAG = /^#EXT-X-(TARGETDURATION|(I-FRAME-)?STREAM-INF|MEDIA-SEQUENCE)/;
-const ABSOLUTE_URL = /^[a-z][a-z\d+.-]+:\S/i;
-// Without an `#EXTINF` line, only its shape tells a URL from stray text.
-const BARE_URL = /^(?:[a-z]+:\/\/|[^\s<>./]*[./][^\s<>]+$)/i;
 
 /**
  * @typedef {object} M3uChannel
@@ -42,28 +40,10 @@ function createHeaderError(text) {
     : new FormatError('missingHeader', `Playlist lacks ${HEADER_TAG}`);
 }
 
-/** @returns {string | null} Null when `text` is relative and cannot be resolved. */
-function resolveUrl(text, baseUrl) {
-  if (
-    text.startsWith('https://') ||
-    text.startsWith('http://') ||
-    ABSOLUTE_URL.test(text)
-  ) {
-    return text;
-  }
-  try {
-    return text && baseUrl ? new URL(text, baseUrl).href : null;
-  } catch {
-    return null;
-  }
-}
-
 const normalizeLineEndings = text =>
   text.includes('\r')
     ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n')
     : text;
-
-const getFileName = url => url.split(/[?#]/)[0].split(/[/@]/).findLast(Boolean);
 
 /** Builds channels from playlist text that arrives in pieces. */
 export class M3uReader {
@@ -231,7 +211,7 @@ export class M3uReader {
     }
     const headers = this.entryHeaders;
     const text = line.includes('|') ? extractHeaderSuffix(headers, line) : line;
-    const isUrl = this.entry !== null || BARE_URL.test(text);
+    const isUrl = this.entry !== null || isUrlShaped(text);
     const url = isUrl ? resolveUrl(text, this.baseUrl) : null;
     if (url === null) {
       this.reportSkip('invalidUrl');

@@ -4,7 +4,7 @@ import {decodeText, detectEncoding} from './decodeText.js';
 
 export const BLOCK_BYTES = 128 * 1024;
 
-const MAX_SAMPLE_BYTES = 400;
+const MAX_SAMPLE_BYTES = 256;
 const MAX_SAMPLED_BYTES = 1024 * 1024;
 const SAMPLE_BLOCK_BYTES = 1024;
 const DELIMITER_CODES = [...'",\r\n'].map(text => text.charCodeAt(0));

@@ -5,7 +5,7 @@ import {decodeText} from './decodeText.js';
 import {FormatError} from './FormatError.js';
 
 // Small, because one push inflates synchronously to many times its size.
-const GZIP_BLOCK_BYTES = 2 * 1024;
+const GZIP_BLOCK_BYTES = 1024;
 const TEXT_BLOCK_BYTES = 64 * 1024;
 const GZIP_MAGIC = [0x1f, 0x8b];
 const DECLARATION_BYTES = 256;

@@ -1,3 +1,4 @@
+const MAX_TIMESTAMP_LENGTH = 64;
 const TIMESTAMP =
   /^\s*(\d{4})(\d\d)?(\d\d)?(\d\d)?(\d\d)?(\d\d)?(?:\.\d+)?\s*([a-z]*)(?:([+-])(\d\d?):?(\d\d)?)?\s*$/i;
 
@@ -36,7 +37,7 @@ const OFFSET_HOURS_BY_ZONE = new Map(
  * @returns {number} Epoch milliseconds, or NaN when `text` is not a timestamp.
  */
 export function parseXmltvTime(text) {
-  const match = TIMESTAMP.exec(text);
+  const match = text.length <= MAX_TIMESTAMP_LENGTH && TIMESTAMP.exec(text);
   if (!match) {
     return NaN;
   }

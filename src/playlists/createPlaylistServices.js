@@ -3,6 +3,7 @@ import {createLibrary} from './createLibrary.js';
 import {createPlaylistRecords} from './createPlaylistRecords.js';
 import {createGuides} from './guide/createGuides.js';
 import {createParentalLock} from './parentalLock/createParentalLock.js';
+import {syncCategoryChannels} from './parentalLock/syncCategoryChannels.js';
 
 /**
  * Playlists, their guides and the parental lock. `store` holds
@@ -20,6 +21,7 @@ export function createPlaylistServices({platform, storage}) {
     guides,
     parentalLock,
   });
+  const stopCategorySync = syncCategoryChannels({channels, parentalLock});
 
   return {
     store: records.store,
@@ -36,6 +38,7 @@ export function createPlaylistServices({platform, storage}) {
     },
 
     dispose() {
+      stopCategorySync();
       [library, guides, parentalLock].forEach(service => service.dispose());
     },
   };

@@ -72,8 +72,9 @@ export function createParentalLock({platform, storage}) {
     if (previous === null) {
       return false;
     }
-    const locksByPlaylistId = {...previous, [playlistId]: locks};
-    store.setState({locksByPlaylistId});
+    store.setState({locksByPlaylistId: {...previous, [playlistId]: locks}});
+    // Read again, because a subscriber may have saved a further change.
+    const {locksByPlaylistId} = store.getState();
     return storage.writeRecord(LOCKS_RECORD_NAME, locksByPlaylistId);
   }
 
@@ -164,6 +165,9 @@ export function createParentalLock({platform, storage}) {
         })
       );
     },
+
+    setCategoryChannelIds: (playlistId, categoryChannelIds) =>
+      saveLocks(playlistId, {...getLocks(playlistId), categoryChannelIds}),
 
     async restore() {
       const [record] = await Promise.all([

@@ -190,6 +190,28 @@ describe('locks', () => {
     expect(await listLockedNames(id)).toEqual([channel.name]);
   });
 
+  test('on a category cover an item queued before its channel moved there', async () => {
+    const playlistId = await app.addChannels([{name: 'Late', group: 'Films'}]);
+    const [channel] = await app.listChannels(playlistId);
+    app.servePlaylist([{name: 'Late', group: 'Night'}]);
+    await app.library.refreshPlaylist(playlistId);
+    await setPin(app.parentalLock);
+    await app.parentalLock.setLock({playlistId, category: 'Night'}, true);
+    await app.restartApp();
+
+    const item = createChannelItem(playlistId, channel);
+    expect(app.parentalLock.isItemLocked(item)).toBe(true);
+  });
+
+  test('on a category can be removed', async () => {
+    const playlistId = await addLockedPlaylist({category: 'Night'});
+    const target = {playlistId, category: 'Night'};
+    await submitPins(app.parentalLock.setLock(target, false), PIN);
+    await app.restartApp();
+
+    expect(await listLockedNames(playlistId)).toEqual([]);
+  });
+
   test('return with a channel that one refresh lacked', async () => {
     const id = await addLockedPlaylist({channelId: 'Late#1'});
     for (const channels of [[CHANNELS[0]], CHANNELS]) {

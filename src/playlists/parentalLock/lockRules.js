@@ -1,7 +1,11 @@
 import {getCategoryNames} from '../groups.js';
 
 /**
- * @typedef {{isLocked: boolean, categories: string[], channelIds: string[]}} PlaylistLocks
+ * @typedef {object} PlaylistLocks
+ * @property {boolean} isLocked The whole playlist.
+ * @property {string[]} categories
+ * @property {string[]} channelIds Channels with a lock of their own.
+ * @property {string[]} categoryChannelIds The channels in `categories`.
  *
  * @typedef {object} LockTarget A channel, a category or, with neither field, a playlist.
  * @property {string} playlistId
@@ -10,7 +14,12 @@ import {getCategoryNames} from '../groups.js';
  */
 
 /** @type {PlaylistLocks} */
-export const NO_LOCKS = {isLocked: false, categories: [], channelIds: []};
+export const NO_LOCKS = {
+  isLocked: false,
+  categories: [],
+  channelIds: [],
+  categoryChannelIds: [],
+};
 const FULL_LOCK = {...NO_LOCKS, isLocked: true};
 
 /** @param {PlaylistLocks} locks */
@@ -22,7 +31,8 @@ export const isValidLockRecord = locksByPlaylistId =>
     locks =>
       typeof locks.isLocked === 'boolean' &&
       Array.isArray(locks.categories) &&
-      Array.isArray(locks.channelIds),
+      Array.isArray(locks.channelIds) &&
+      Array.isArray(locks.categoryChannelIds),
   );
 
 /**
@@ -53,15 +63,23 @@ function isGroupLocked(locks, group) {
   );
 }
 
+const lockedIdsByLocks = new WeakMap();
+
+function getLockedIds(locks) {
+  if (!lockedIdsByLocks.has(locks)) {
+    const ids = new Set([...locks.channelIds, ...locks.categoryChannelIds]);
+    lockedIdsByLocks.set(locks, ids);
+  }
+  return lockedIdsByLocks.get(locks);
+}
+
 /**
  * @param {PlaylistLocks} locks
  * @param {{id: string, group: string}} channel
  */
 export function isChannelLocked(locks, {id, group}) {
   return (
-    locks.isLocked ||
-    locks.channelIds.includes(id) ||
-    isGroupLocked(locks, group)
+    locks.isLocked || getLockedIds(locks).has(id) || isGroupLocked(locks, group)
   );
 }
 

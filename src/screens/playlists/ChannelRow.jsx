@@ -10,6 +10,7 @@ import {getProgrammeProgress} from '../../playlists/guide/programmes.js';
 import {getProgrammeTitle} from '../../playlists/playlistLabels.js';
 import {joinDetails} from '../../utils/formatText.js';
 import {ChannelLogo} from './ChannelLogo.jsx';
+import {MoreButton} from './MoreButton.jsx';
 
 function getSubtitle({channel, programme, isLocked}) {
   if (isLocked) {
@@ -77,13 +78,7 @@ export const ChannelRow = memo(function ChannelRow(props) {
               onPress={() => actions.toggleFavorite(channel)}
             />
           )}
-          <IconButton
-            icon="ellipsis-vertical"
-            label={`More options for ${name}`}
-            size={18}
-            color="textSecondary"
-            onPress={openMenu}
-          />
+          <MoreButton name={name} onPress={openMenu} />
         </>
       }>
       {programme && isPlayable && !isLocked && (

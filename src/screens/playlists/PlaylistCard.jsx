@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText.jsx';
 import {Artwork} from '../../components/Artwork.jsx';
 import {Icon} from '../../components/Icon.jsx';
-import {IconButton} from '../../components/IconButton.jsx';
 import {ListRow} from '../../components/ListRow.jsx';
 import {Touchable} from '../../components/Touchable.jsx';
 import {useServices} from '../../context/ServicesContext.js';
@@ -16,6 +15,7 @@ import {
 } from '../../playlists/playlistLabels.js';
 import {MIN_TOUCH_SIZE, radius, space} from '../../theme/tokens.js';
 import {formatCount, joinDetails} from '../../utils/formatText.js';
+import {MoreButton} from './MoreButton.jsx';
 import {RefreshStatus} from './RefreshStatus.jsx';
 import {usePlaylistActions} from './usePlaylistActions.js';
 
@@ -56,15 +56,7 @@ export function PlaylistCard({playlist, nowMs}) {
             style={styles.tile}
           />
         }
-        trailing={
-          <IconButton
-            icon="ellipsis-vertical"
-            label={`More options for ${name}`}
-            size={18}
-            color="textSecondary"
-            onPress={() => openMenu()}
-          />
-        }>
+        trailing={<MoreButton name={name} onPress={() => openMenu()} />}>
         <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
           {describeLastLoad(playlist, nowMs)}
         </AppText>
