@@ -12,6 +12,7 @@
  * @property {ResumePoints} resumePoints
  * @property {SleepTimer} sleepTimer
  * @property {Tracks} tracks
+ * @property {() => CastItem[]} listStoredItems The items of the queue, the resume points and the last session. Complete after `restore`.
  * @property {() => Promise<void>} restore Reads stored state; the rejoin of a playing TV continues after it resolves.
  * @property {() => void} dispose Clears timers and subscriptions.
  */

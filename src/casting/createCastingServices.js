@@ -115,6 +115,12 @@ export function createCastingServices(dependencies) {
       ...connectActions.actions,
     },
 
+    listStoredItems: () => [
+      ...queue.actions.listAllItems(),
+      ...resumePoints.store.getState().points.map(({item}) => item),
+      ...rejoin.listItems(),
+    ],
+
     async restore() {
       await Promise.all(
         [

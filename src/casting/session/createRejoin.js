@@ -172,6 +172,12 @@ export function createRejoin({
     getReceiverToRejoin: () =>
       snapshot?.shouldRejoin ? snapshot.receiver : null,
 
+    /** What a TV may be playing now or next, also before the rejoin completes. */
+    listItems: () =>
+      snapshot
+        ? [snapshot, ...snapshot.upcoming].map(({item}) => item).filter(Boolean)
+        : [],
+
     /** Deletes the record of a TV that was left playing. */
     forgetClosedSession() {
       if (!hasSession(machine.getState())) {
