@@ -76,6 +76,22 @@ describe('the detection script', () => {
     expect((await tab.waitForRow()).mimeType).toBe('mp4');
   });
 
+  test('posts a few messages for a response that names thousands of clips', async () => {
+    const urls = Array.from(
+      {length: 5000},
+      (_, index) => `/clips/${index}.mp4`,
+    );
+    browser.sites.site.addFile('/many.json', JSON.stringify({ads: urls}));
+    const tab = await browser.openPage(`<script>fetch('/many.json');</script>`);
+
+    await waitUntil(() =>
+      tab.messages.some(({type}) => type === 'mediaExcluded'),
+    );
+    await tab.waitUntilSettled();
+
+    expect(tab.messages.length).toBeLessThan(10);
+  });
+
   test('reports no variant or segment of a stream', async () => {
     const masterUrl = browser.sites.cdn.getUrl('/hls-audio/master.m3u8');
     const tab = await browser.openPage(

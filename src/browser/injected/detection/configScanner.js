@@ -15,9 +15,10 @@ export const MAX_TEXT_LENGTH = 1024 * 1024;
 const MAX_NESTING_DEPTH = 3;
 const MAX_RESULT_COUNT = 150;
 
-// In Base64, 'aHR0c' starts a URL and 'eyJ' a JSON object.
+// In Base64, 'aHR0c' starts a URL and 'eyJ' a JSON object. The latter counts
+// only as an attribute's value, since API responses are full of such tokens.
 const MEDIA_HINT =
-  /m3u8|mp4|webm|mpegurl|\.(mpd|m4v|mov|mkv|ogv)\b|\bhls|dash\+xml|VideoObject|aHR0c|\beyJ/i;
+  /m3u8|mp4|webm|mpegurl|\.(mpd|m4v|mov|mkv|ogv)\b|\bhls|dash\+xml|VideoObject|aHR0c|(^|,)eyJ/i;
 const BASE64_TEXT = /^(aHR0c|eyJ)[\w+/]+=*$/;
 const URL_TEMPLATE = /[{}<>"\\*|]|\$\w+(%\w+)?\$|%[sd]\b/;
 const FILE_NAME_KEY = /name|title|label|text|alt|accept|ext|^download$|^id$/i;
@@ -108,7 +109,10 @@ export function findMediaInText(text, depth = 0) {
     return [];
   }
   const literals = findLiterals(text);
-  const subtitleLiterals = literals.filter(isSubtitleLiteral);
+  const subtitleLiterals = literals
+    .filter(isSubtitleLiteral)
+    .slice(0, MAX_RESULT_COUNT);
+  const adUrls = [];
   const reports = [];
 
   for (const literal of literals) {
@@ -118,7 +122,7 @@ export function findMediaInText(text, depth = 0) {
       continue;
     }
     if (isAdLiteral(literal)) {
-      excludeMedia(found.map(({url}) => url));
+      adUrls.push(...found.map(({url}) => url));
     } else if (media) {
       const isJsonLd = literal.scope.fields.get('@type') === 'VideoObject';
       reports.push({
@@ -129,10 +133,11 @@ export function findMediaInText(text, depth = 0) {
     } else {
       reports.push(...found);
     }
-    if (reports.length >= MAX_RESULT_COUNT) {
+    if (reports.length + adUrls.length >= MAX_RESULT_COUNT) {
       break;
     }
   }
+  excludeMedia(adUrls);
   return reports;
 }
 

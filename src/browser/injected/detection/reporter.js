@@ -121,7 +121,12 @@ function removeFindings(keys, options) {
  */
 export function excludeMedia(urls) {
   const keys = urls.map(toKey).filter(key => !excludedKeys.has(key));
-  keys.forEach(key => excludedKeys.add(key));
+  for (const key of keys) {
+    excludedKeys.add(key);
+    if (excludedKeys.size > MAX_FINDING_COUNT) {
+      excludedKeys.delete(excludedKeys.values().next().value);
+    }
+  }
   removeFindings(keys, {isPermanent: true});
 }
 
