@@ -33,6 +33,13 @@ const getPlatformProps = isPrivate =>
     },
   });
 
+// A failed load adds no history entry on iOS: the page before it is still current.
+const hidesLoadedPage = (failedUrl, loadedUrl) =>
+  Platform.OS === 'ios' &&
+  failedUrl !== null &&
+  loadedUrl !== null &&
+  failedUrl !== loadedUrl;
+
 const renderNothing = () => null;
 
 const toHeaders = headerList =>
@@ -65,6 +72,7 @@ export function WebView({
 }) {
   const nativeRef = useRef(null);
   const failedUrlRef = useRef(null);
+  const loadedUrlRef = useRef(null);
   const isLoadingRef = useRef(false);
   const [mountProps] = useState(() => ({
     source: {uri: initialUrl},
@@ -75,7 +83,10 @@ export function WebView({
     ref,
     () => ({
       loadUrl: url => nativeRef.current.loadUrl(url),
-      goBack: () => nativeRef.current.goBack(),
+      goBack: () =>
+        hidesLoadedPage(failedUrlRef.current, loadedUrlRef.current)
+          ? nativeRef.current.reload()
+          : nativeRef.current.goBack(),
       goForward: () => nativeRef.current.goForward(),
       // After a failed load, WKWebView would reload the page before it.
       reload: () =>
@@ -113,6 +124,11 @@ export function WebView({
     );
   }
 
+  function handleLoad({nativeEvent}) {
+    loadedUrlRef.current = nativeEvent.url;
+    reportNavigation({...nativeEvent, loading: false});
+  }
+
   // Android has no start event until the server answers, and a stopped load or
   // a media document has no finish event, so progress also sets `isLoading`.
   function handleProgress({nativeEvent}) {
@@ -132,8 +148,13 @@ export function WebView({
   function handleError(event) {
     // Keeps the library from rendering its own error view.
     event.preventDefault();
-    const {url, description} = event.nativeEvent;
-    reportNavigation({...event.nativeEvent, title: '', loading: false});
+    const {url, description, canGoBack} = event.nativeEvent;
+    reportNavigation({
+      ...event.nativeEvent,
+      title: '',
+      loading: false,
+      canGoBack: canGoBack || hidesLoadedPage(url, loadedUrlRef.current),
+    });
     failedUrlRef.current = url;
     onLoadError({url, description});
   }
@@ -150,9 +171,7 @@ export function WebView({
       injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
       renderLoading={renderNothing}
       onLoadStart={handleLoadStart}
-      onLoad={({nativeEvent}) =>
-        reportNavigation({...nativeEvent, loading: false})
-      }
+      onLoad={handleLoad}
       onLoadProgress={handleProgress}
       onError={handleError}
       onMessage={({nativeEvent}) => onMessage(nativeEvent.data)}

@@ -13,7 +13,7 @@ jest.mock('react-native-webview/src/NativeRNCWebViewModule', () => ({
 jest.mock('react-native-webview/src/RNCWebViewNativeComponent', () => ({
   __esModule: true,
   default: require('react-native').View,
-  Commands: {loadUrl: jest.fn(), reload: jest.fn()},
+  Commands: {goBack: jest.fn(), loadUrl: jest.fn(), reload: jest.fn()},
 }));
 
 const PAGE_URL = 'https://video.example/';
@@ -134,6 +134,18 @@ test('reload after a later successful load reloads that page', () => {
   act(() => ref.current.reload());
 
   expect(Commands.reload).toHaveBeenCalledTimes(1);
+});
+
+test('back after a failed load returns to the page before it', () => {
+  const {ref} = renderWebView();
+  emitNativeEvent('onLoadingFinish', PAGE_STATE);
+  failLoad();
+
+  act(() => ref.current.goBack());
+
+  expect(
+    Platform.select({android: Commands.goBack, ios: Commands.reload}),
+  ).toHaveBeenCalledTimes(1);
 });
 
 test('a load starts at its first progress event', () => {
