@@ -13,8 +13,11 @@ export function scaleText(textScale) {
     while (fiber && typeof fiber.type !== 'string') {
       const {allowFontScaling, maxFontSizeMultiplier} =
         fiber.memoizedProps ?? {};
-      if (allowFontScaling === false || maxFontSizeMultiplier) {
-        return maxFontSizeMultiplier ?? 1;
+      if (allowFontScaling === false) {
+        return 1;
+      }
+      if (maxFontSizeMultiplier) {
+        return maxFontSizeMultiplier;
       }
       fiber = fiber.return;
     }
