@@ -6,7 +6,7 @@ import {FormatError} from './FormatError.js';
 
 // Small, because one push inflates synchronously to many times its size.
 const GZIP_BLOCK_BYTES = 1024;
-const TEXT_BLOCK_BYTES = 64 * 1024;
+const TEXT_BLOCK_BYTES = 32 * 1024;
 const GZIP_MAGIC = [0x1f, 0x8b];
 const DECLARATION_BYTES = 256;
 const DECLARED_ENCODING = /<\?xml[^>]*\sencoding\s*=\s*["']([\w.:-]+)/;
@@ -60,7 +60,7 @@ function createDecoder(head) {
 /**
  * @param {Iterable<Uint8Array> | AsyncIterable<Uint8Array>} chunks Plain or gzip.
  * @param {number} maxBytes The limit on the decompressed size.
- * @returns {AsyncGenerator<string>} The document, in pieces of at most 64 K characters.
+ * @returns {AsyncGenerator<string>} The document, in pieces of at most 32 K characters.
  */
 export async function* readGuideText(chunks, maxBytes) {
   const plainChunks = joinHeadChunks(
