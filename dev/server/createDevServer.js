@@ -2,7 +2,9 @@ import {once} from 'node:events';
 import fs from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
+import mime from 'mime';
 import {WebSocketServer} from 'ws';
+import {createSampleGuide} from '../samples/playlists/createSampleGuide.js';
 import {createLivePlaylist} from './livePlaylist.js';
 import {startMetro} from './metro.js';
 import {attachPhoneBridge} from './phoneBridge.js';
@@ -30,6 +32,15 @@ async function changeFile(request, response, filePath) {
 export async function startDevServer(port) {
   const startMs = Date.now();
   const metro = await startMetro();
+  const createTextByPath = new Map(
+    [
+      [
+        'dev/site/media/harbour/live.m3u8',
+        () => createLivePlaylist(Date.now() - startMs),
+      ],
+      ['dev/samples/playlists/guide.xml', () => createSampleGuide(Date.now())],
+    ].map(([filePath, createText]) => [path.normalize(filePath), createText]),
+  );
   const bridgeServer = new WebSocketServer({noServer: true});
 
   async function routeRequest(request, response) {
@@ -41,9 +52,9 @@ export async function startDevServer(port) {
       await changeFile(request, response, filePath);
     } else {
       response.setHeader('Access-Control-Allow-Origin', '*');
-      if (request.url.startsWith('/site/media/harbour/live.m3u8')) {
-        response.setHeader('Content-Type', 'application/x-mpegURL');
-        response.end(createLivePlaylist(Date.now() - startMs));
+      if (createTextByPath.has(filePath)) {
+        response.setHeader('Content-Type', mime.getType(filePath));
+        response.end(createTextByPath.get(filePath)());
       } else {
         await sendFile(request, response, filePath);
       }

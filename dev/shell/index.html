@@ -65,7 +65,12 @@
         <video hidden></video><img hidden alt="" />
         <div id="idle">Ready to cast</div>
       </div>
-      <p>Open the Sample site bookmark, choose a film, then tap Videos.</p>
+      <p>
+        Open the Sample site bookmark, choose a film, then tap Videos.<br />The
+        sample playlist is
+        <a href="/samples/playlists/channels.m3u">channels.m3u</a>: copy its
+        link into Playlists.
+      </p>
     </main>
     <script src="/site/hls.js"></script>
     <script type="module" src="/shell/tvPane.js"></script>

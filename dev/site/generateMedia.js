@@ -74,7 +74,7 @@ for (const [name, durationSec, codecOptions, fileName] of CLIPS) {
     ...'-v error -y -framerate 24 -i'.split(' '),
     path.join(workDirectory, `${name}.png`),
     ...['-f', 'lavfi', '-i', `aevalsrc=${chord}*(1.2+sin(t)):s=24000`],
-    ...['-vf', `loop=-1:1,${pan},scale=854:480,format=yuv420p`],
+    ...['-vf', `loop=-1:1,${pan},scale=854:480,setsar=1,format=yuv420p`],
     ...['-t', String(durationSec), '-preset', 'veryfast'],
     ...codecOptions.split(' '),
     outputPath,

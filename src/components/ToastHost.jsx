@@ -5,6 +5,7 @@ import Toast from 'react-native-toast-message';
 import {useServices} from '../context/ServicesContext.js';
 import {createThemedStyles} from '../context/ThemeContext.jsx';
 import {
+  MAX_BAR_FONT_SCALE,
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_SIZE,
   radius,
@@ -17,6 +18,10 @@ import {Touchable} from './Touchable.jsx';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
 const HEADER_HEIGHT = 60;
+const TEXT_PROPS = {
+  numberOfLines: 5,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+};
 
 function NoticeCard({notice, onHide}) {
   const styles = useStyles();
@@ -31,21 +36,18 @@ function NoticeCard({notice, onHide}) {
     <View style={styles.card}>
       {isError && <Icon name="alert-circle" color="onToastAccent" />}
       <View style={styles.texts}>
-        <AppText variant="bodyBold" color="onToast" numberOfLines={3}>
+        <AppText variant="bodyBold" color="onToast" {...TEXT_PROPS}>
           {message}
         </AppText>
         {Boolean(detail) && (
-          <AppText
-            variant="secondary"
-            color="onToastSecondary"
-            numberOfLines={4}>
+          <AppText variant="secondary" color="onToastSecondary" {...TEXT_PROPS}>
             {detail}
           </AppText>
         )}
       </View>
       {action && (
         <Touchable onPress={runAction} style={styles.action}>
-          <AppText variant="bodyBold" color="onToastAccent">
+          <AppText variant="bodyBold" color="onToastAccent" {...TEXT_PROPS}>
             {action.label}
           </AppText>
         </Touchable>

@@ -65,7 +65,7 @@ export const COLORS_BY_SCHEME = {
     errorText: '#FF8A80',
     shadow: '0 2px 14px rgba(0, 0, 0, 0.6)',
     translucentSurface: 'rgba(38, 38, 38, 0.98)',
-    shimmer: ['#262626', '#353535', '#262626'],
+    shimmer: ['#2C2C2C', '#3B3B3B', '#2C2C2C'],
     tints: [
       {background: '#41202A', foreground: '#FF8AA6'},
       {background: '#1C2E47', foreground: '#8AB8F5'},

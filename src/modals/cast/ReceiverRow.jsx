@@ -66,7 +66,7 @@ export function ReceiverRow({receiver, isLastUsed, onPress}) {
       title={receiver.friendlyName}
       subtitle={getSubtitle(receiver, rowState, isLastUsed)}
       subtitleColor={errorMessage ? 'errorText' : 'textSecondary'}
-      lineCount={3}
+      lineCount={errorMessage ? 0 : 2}
       titleColor={isUnsuitable ? 'textSecondary' : 'text'}
       onPress={isUnsuitable ? undefined : onPress}
       style={[styles.row, isActive && styles.activeRow]}

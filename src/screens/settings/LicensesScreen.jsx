@@ -24,7 +24,7 @@ export function LicensesScreen() {
   const paddingBottom = useMiniPlayerInset();
   return (
     <Screen>
-      <ScreenHeader title="Open-source licences" hasBackButton />
+      <ScreenHeader title="Licences" hasBackButton />
       <FlatList
         data={LICENSES}
         initialNumToRender={16}
