@@ -1,82 +1,32 @@
-import {getBOMEncoding, legacyHookDecode} from '@exodus/bytes/encoding.js';
+import {
+  getBOMEncoding,
+  isomorphicDecode,
+  isomorphicEncode,
+  legacyHookDecode,
+} from '@exodus/bytes/encoding.js';
 import {detect} from 'chardet';
 
 // chardet takes about 10 ms per KB on a phone.
-const MAX_SAMPLE_BYTES = 768;
-// chardet recognises UTF-16 without a BOM from the first 30 bytes.
-const HEAD_BYTES = 30;
-// chardet is certain of UTF-8 only from the fourth multi-byte character, so a
-// sample that may have fewer is repeated.
-const CERTAIN_CHARACTER_COUNT = 4;
-const MAX_CHARACTER_BYTES = 4;
-// A longer run of ASCII, such as a URL, is left out of the sample.
-const MAX_ASCII_RUN_BYTES = 60;
-const HIGH_BITS = 0x80808080 | 0;
+const MAX_SAMPLE_BYTES = 384;
+// chardet is certain of UTF-8 only from the fourth multi-byte character, so
+// a short sample is repeated. `MAX_SAMPLE_BYTES` holds four copies of a head and a line.
+const SAMPLE_COPY_COUNT = 4;
+// Matches bytes: the first 30, by which chardet recognises UTF-16, and then
+// each line from its first non-ASCII byte. A match ends with an ASCII byte, so
+// that it never splits a character.
+const EXCERPT = /(?:^[^]{1,30}|[\x80-\xff][^\r\n]{0,60})[\x80-\xff]*[^]?/g;
 
-const isLineBreak = byte => byte === 0x0a || byte === 0x0d;
-
-/** Returns `bytes.length` when every byte from `startIndex` on is ASCII. */
-function findNonAsciiIndex(bytes, startIndex) {
-  let index = startIndex;
-  while ((bytes.byteOffset + index) % 4 !== 0 && bytes[index] < 0x80) {
-    index += 1;
-  }
-  if (bytes[index] < 0x80) {
-    // Tests 16 bytes per iteration, because Hermes interprets this loop.
-    const wordCount = ((bytes.length - index) >> 4) * 4;
-    const words = new Int32Array(
-      bytes.buffer,
-      bytes.byteOffset + index,
-      wordCount,
-    );
-    let at = 0;
-    while (
-      at < wordCount &&
-      !((words[at] | words[at + 1] | words[at + 2] | words[at + 3]) & HIGH_BITS)
-    ) {
-      at += 4;
-    }
-    index += at * 4;
-  }
-  while (bytes[index] < 0x80) {
-    index += 1;
-  }
-  return index;
-}
-
-/** The first lines of `bytes`, followed by its non-ASCII lines. */
-function sampleLines(bytes) {
-  const sample = [];
-  let index = 0;
-
-  function copyThroughLineEnd(minEndIndex) {
-    let asciiRunLength = 0;
-    while (index < bytes.length && sample.length < MAX_SAMPLE_BYTES) {
-      const byte = bytes[index];
-      sample.push(byte);
-      index += 1;
-      asciiRunLength = byte < 0x80 ? asciiRunLength + 1 : 0;
-      const isEnd = isLineBreak(byte) || asciiRunLength > MAX_ASCII_RUN_BYTES;
-      if (isEnd && index >= minEndIndex) {
-        return;
-      }
-    }
-  }
-
-  copyThroughLineEnd(HEAD_BYTES);
-  while (sample.length < MAX_SAMPLE_BYTES) {
-    const nonAsciiIndex = findNonAsciiIndex(bytes, index);
-    if (nonAsciiIndex === bytes.length) {
+function sampleBytes(bytes) {
+  let sample = '';
+  for (const [excerpt] of isomorphicDecode(bytes).matchAll(EXCERPT)) {
+    sample += excerpt;
+    if (sample.length >= MAX_SAMPLE_BYTES) {
       break;
     }
-    const minIndex = Math.max(index, nonAsciiIndex - MAX_ASCII_RUN_BYTES);
-    index = nonAsciiIndex;
-    while (index > minIndex && !isLineBreak(bytes[index - 1])) {
-      index -= 1;
-    }
-    copyThroughLineEnd(nonAsciiIndex);
   }
-  return sample;
+  return isomorphicEncode(
+    sample.repeat(SAMPLE_COPY_COUNT).slice(0, MAX_SAMPLE_BYTES),
+  );
 }
 
 /**
@@ -84,19 +34,7 @@ function sampleLines(bytes) {
  * @returns {string} The encoding that a BOM declares, else the one that chardet names.
  */
 export function detectEncoding(bytes) {
-  const bomEncoding = getBOMEncoding(bytes);
-  if (bomEncoding) {
-    return bomEncoding;
-  }
-  const sample = sampleLines(bytes);
-  const nonAsciiByteCount = sample.filter(byte => byte >= 0x80).length;
-  const copyCount =
-    nonAsciiByteCount < CERTAIN_CHARACTER_COUNT * MAX_CHARACTER_BYTES
-      ? CERTAIN_CHARACTER_COUNT
-      : 1;
-  return (
-    detect(Uint8Array.from(Array(copyCount).fill(sample).flat())) ?? 'utf-8'
-  );
+  return getBOMEncoding(bytes) ?? detect(sampleBytes(bytes)) ?? 'utf-8';
 }
 
 /**

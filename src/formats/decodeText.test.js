@@ -38,6 +38,27 @@ test('detects UTF-8 between very long ASCII lines', () => {
   expect(decodeText(encodeUtf8(text))).toBe(text);
 });
 
+test.each(['é', '😀', 'a😀', '€5', 'Ж\n', 'Ã©'])(
+  'detects UTF-8 in the short file %j',
+  text => {
+    expect(decodeText(encodeUtf8(text))).toBe(text);
+  },
+);
+
+test('detects UTF-8 from one accent at the end of 20 MB', () => {
+  const bytes = encodeUtf8(`${ASCII_LINES.repeat(280)}café\n`);
+  expect(decodeText(bytes).slice(-5)).toBe('café\n');
+});
+
+test('detects UTF-8 wherever the sample ends within a character', () => {
+  const words = ASCII_LINES.replaceAll('\n', ' ');
+  const line = `${words.slice(0, 55)}é${words.slice(0, 55)}\n`;
+  for (let length = 0; length < line.length; length += 1) {
+    const text = `${words.slice(0, 30)}\n${line.slice(length)}${line.repeat(9)}`;
+    expect(decodeText(encodeUtf8(text))).toBe(text);
+  }
+});
+
 test('uses the chosen encoding', () => {
   const bytes = createSinglebyteEncoder('windows-1256')('مرحبا');
   expect(decodeText(bytes, {encoding: 'windows-1256'})).toBe('مرحبا');

@@ -1,11 +1,16 @@
 import {decodeText} from './decodeText.js';
-import {formatTiming, formatVtt, parseSubtitleText} from './subtitlesCues.js';
+import {formatVtt, parseSubtitleText} from './subtitlesCues.js';
 import {
   normalizeCueMarkup,
   shiftInlineTimestamps,
   toPlainText,
   toSrtText,
 } from './subtitlesMarkup.js';
+import {
+  compareTimestamps,
+  shiftTimestamp,
+  ZERO_TIMESTAMP,
+} from './subtitlesTime.js';
 
 export const MAX_SUBTITLE_BYTES = 2 * 1024 * 1024;
 
@@ -51,7 +56,7 @@ export function convertToVtt(bytes, {encoding} = {}) {
   const cues = document.cues
     .map(normalizeCueMarkup)
     .filter(cue => cue.text !== '')
-    .sort((first, second) => first.startMs - second.startMs);
+    .sort((first, second) => compareTimestamps(first.start, second.start));
   if (cues.length === 0) {
     throw new SyntaxError('Subtitle file has no SRT or WebVTT cue with text');
   }
@@ -72,14 +77,12 @@ export function shiftVtt(vttText, offsetSec) {
   }
   const offsetMs = Math.round(offsetSec * 1000);
   const document = parseSubtitleText(vttText);
-  const cues = document.cues
-    .filter(cue => cue.endMs + offsetMs > 0)
-    .map(cue => ({
-      ...cue,
-      startMs: Math.max(cue.startMs + offsetMs, 0),
-      endMs: cue.endMs + offsetMs,
-      text: shiftInlineTimestamps(cue.text, offsetMs),
-    }));
+  for (const cue of document.cues) {
+    cue.start = shiftTimestamp(cue.start, offsetMs);
+    cue.end = shiftTimestamp(cue.end, offsetMs);
+    cue.text = shiftInlineTimestamps(cue.text, offsetMs);
+  }
+  const cues = document.cues.filter(cue => cue.end !== ZERO_TIMESTAMP);
   return formatVtt({...document, cues});
 }
 
@@ -89,10 +92,10 @@ export function shiftVtt(vttText, offsetSec) {
  */
 export function convertVttToSrt(vttText) {
   return parseSubtitleText(vttText)
-    .cues.map(
-      (cue, index) =>
-        `${index + 1}\n${formatTiming(cue, ',')}\n${toSrtText(cue.text)}\n\n`,
-    )
+    .cues.map(({start, end, text}, index) => {
+      const timingLine = `${start} --> ${end}`.replaceAll('.', ',');
+      return `${index + 1}\n${timingLine}\n${toSrtText(text)}\n\n`;
+    })
     .join('')
     .replaceAll('\n', '\r\n');
 }

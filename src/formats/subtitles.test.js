@@ -60,6 +60,15 @@ describe('convertToVtt', () => {
     expect(convertText(`1\n${timingLine}\nHi\n`)).toBe(createVtt('Hi'));
   });
 
+  test('sorts a cue at 100 h after one at 99 h', () => {
+    const [early, late] = [99, 100].map(
+      hours => `${hours}:00:00.000 --> ${hours}:00:01.000\nHi\n`,
+    );
+    expect(convertText(`${late}\n${early}`)).toBe(
+      `WEBVTT\n\n${early}\n${late}`,
+    );
+  });
+
   test('shows a cue that ends before it starts for 2 s', () => {
     expect(convertText('00:00:05,000 --> 00:00:00,000\nHi')).toContain(
       '00:00:05.000 --> 00:00:07.000',
@@ -130,6 +139,15 @@ describe('shiftVtt', () => {
     expect(shiftVtt(createVtt('At 00:00:01.000 <00:01.500>go'), 59.1)).toBe(
       'WEBVTT\n\n00:01:00.100 --> 00:01:01.100\nAt 00:00:01.000 <00:01:00.600>go\n',
     );
+  });
+
+  test.each([
+    ['00:59:59.950', 0.1, '01:00:00.050'],
+    ['01:00:00.050', -0.1, '00:59:59.950'],
+    ['99:59:59.950', 0.1, '100:00:00.050'],
+  ])('moves %s by %d s to %s', (start, offsetSec, expectedStart) => {
+    const vtt = `WEBVTT\n\n${start} --> 200:00:00.000\nHi\n`;
+    expect(shiftVtt(vtt, offsetSec)).toContain(`\n${expectedStart} --> `);
   });
 
   test('clips a cue at 0 and removes one that ends before it', () => {

@@ -1,8 +1,14 @@
+import {
+  compareTimestamps,
+  normalizeTimestamp,
+  shiftTimestamp,
+} from './subtitlesTime.js';
+
 /**
  * @typedef {object} Cue
  * @property {string} identifier '' for none.
- * @property {number} startMs
- * @property {number} endMs
+ * @property {import('./subtitlesTime.js').Timestamp} start
+ * @property {import('./subtitlesTime.js').Timestamp} end
  * @property {string} settings WebVTT cue settings; '' for none.
  * @property {string} text No blank lines.
  *
@@ -12,36 +18,36 @@
 /** For a cue that ends before it starts. */
 const DEFAULT_CUE_DURATION_MS = 2000;
 
-const TIMESTAMP = String.raw`(-?)(?:(\d{1,4}): ?)?(\d{1,2}): ?(\d{1,2})(?:[,.:] ?(\d{1,9}))?`;
-const ARROW = String.raw`[ \t]*(?:-{1,3}|[–—]|- -) ?(?:>|&gt;)[ \t]*`;
-// The lookahead keeps dialogue such as "1:30 -> 2:00" from being a timing line.
-// The second alternative is a damaged timing line, whose cue is skipped.
-const TIMING_LINE = new RegExp(
-  String.raw`\n[ \t]*(?=-?\d+: ?\d+[:,.])(?:${TIMESTAMP}${ARROW}${TIMESTAMP}([ \t][^\n]*)?(?=\n)|[^\n]{1,20}-->[^\n]*)`,
-  'g',
+const STANDARD_TIME = String.raw`(\d\d:[0-5]\d:[0-5]\d)[,.](\d\d\d)`;
+const LOOSE_TIME = String.raw`-?(?:\d{1,4}: ?)?\d\d?: ?\d\d?(?:[,.:] ?\d{1,9})?`;
+const LOOSE_ARROW = String.raw`[ \t]*(?:-{1,3}|[–—]|- -) ?(?:>|&gt;)[ \t]*`;
+const LOOSE_TIMING = new RegExp(
+  String.raw`^[ \t]*(${LOOSE_TIME})${LOOSE_ARROW}(${LOOSE_TIME})(?![^ \t])`,
 );
+// The first lookahead keeps dialogue such as "1:30 -> 2:00" out. The last
+// alternative is a damaged timing line, whose cue is skipped.
+const LOOSE_LINE_AHEAD = String.raw`(?=[ \t]*(?=-?\d+: ?\d+[:,.])(?:${LOOSE_TIME}${LOOSE_ARROW}${LOOSE_TIME}[ \t\n]|[^\n]{1,20}-->))`;
+const TIMING_LINE = String.raw`\n(?:${STANDARD_TIME} --> ${STANDARD_TIME}(?=[ \n])|${LOOSE_LINE_AHEAD})([^\n]*)`;
+// Trimmed lines of text, a blank line, and the next cue's index if it has one.
+const TEXT_LINE = String.raw`(?!-?\d+:)\S[^\n]*(?<=\S)`;
+const WELL_FORMED_BODY = String.raw`\n(${TEXT_LINE}(?:\n${TEXT_LINE}){0,9})\n(?:\n(\d+))?(?=\n\d\d:\d\d:\d\d[,.]\d\d\d -->)`;
+const CUE = new RegExp(`${TIMING_LINE}(?:${WELL_FORMED_BODY})?`);
+
+// `split(CUE)` returns the header and then these fields for each cue. The first
+// four are the clock and milliseconds of its standard start and end times.
+const LINE_REST_FIELD = 4;
+const TEXT_FIELD = 5;
+const NEXT_INDEX_FIELD = 6;
+const LOOSE_BODY_FIELD = 7;
+const FIELD_COUNT = 8;
+
 const CUE_SETTING = /\b(?:vertical|line|position|size|align|region):[\w%.,-]+/g;
 const NOTE_BLOCK = /\n[ \t]*\nNOTE(?=\s)[^\n]*(?:\n[^\n]+)*/g;
 const INTEGER = /^\d+$/;
 
-function toMilliseconds(sign, hours = 0, minutes, seconds, fraction = '0') {
-  if (sign) {
-    return 0;
-  }
-  const milliseconds =
-    fraction.length === 3
-      ? Number(fraction)
-      : Math.round(`.${fraction}` * 1000);
-  return (hours * 3600 + minutes * 60 + Number(seconds)) * 1000 + milliseconds;
-}
-
 /** Removes the blank lines of `text` and the space around each line. */
 export function removeBlankLines(text) {
-  const trimmedText = text.trim();
-  if (!/\s\n|\n\s/.test(trimmedText)) {
-    return trimmedText;
-  }
-  return trimmedText
+  return text
     .split('\n')
     .map(line => line.trim())
     .filter(Boolean)
@@ -52,7 +58,7 @@ export function removeBlankLines(text) {
  * Splits the text between two timing lines into the first cue's text and the
  * second cue's identifier.
  */
-function splitOffIdentifier(body, previousIdentifier, isVtt) {
+function splitLooseBody(body, previousIdentifier, isVtt) {
   const content = body.trimEnd();
   const lineStart = content.lastIndexOf('\n');
   const lastLine = content.slice(lineStart + 1).trim();
@@ -69,39 +75,42 @@ function splitOffIdentifier(body, previousIdentifier, isVtt) {
       isBelowBlankLine &&
       Number(lastLine) === Number(previousIdentifier) + 1;
   return isIdentifier
-    ? {text, identifier: lastLine}
-    : {text: content, identifier: ''};
+    ? {text: removeBlankLines(text), nextIdentifier: lastLine}
+    : {text: removeBlankLines(content), nextIdentifier: ''};
 }
 
-function createCue(timing, identifier, text) {
-  const startMs = toMilliseconds(
-    timing[1],
-    timing[2],
-    timing[3],
-    timing[4],
-    timing[5],
-  );
-  const endMs = toMilliseconds(
-    timing[6],
-    timing[7],
-    timing[8],
-    timing[9],
-    timing[10],
-  );
-  return {
-    identifier,
-    startMs,
-    endMs: endMs < startMs ? startMs + DEFAULT_CUE_DURATION_MS : endMs,
-    settings: timing[11]?.match(CUE_SETTING)?.join(' ') ?? '',
-    text: removeBlankLines(text),
-  };
+/** Returns null for a damaged timing line. `index` is the cue's first field. */
+function createCue(fields, index, identifier, text) {
+  const lineRest = fields[index + LINE_REST_FIELD];
+  let start;
+  let end;
+  if (fields[index]) {
+    start = `${fields[index]}.${fields[index + 1]}`;
+    end = `${fields[index + 2]}.${fields[index + 3]}`;
+  } else {
+    const looseTiming = LOOSE_TIMING.exec(lineRest);
+    if (!looseTiming) {
+      return null;
+    }
+    start = normalizeTimestamp(looseTiming[1]);
+    end = normalizeTimestamp(looseTiming[2]);
+  }
+  if (compareTimestamps(end, start) < 0) {
+    end = shiftTimestamp(start, DEFAULT_CUE_DURATION_MS);
+  }
+  const settings = lineRest && (lineRest.match(CUE_SETTING)?.join(' ') ?? '');
+  return {identifier, start, end, settings, text};
 }
 
 function normalizeLines(text) {
   // BOMs remain inside concatenated files, and NUL or SUB pads old ones.
-  // eslint-disable-next-line no-control-regex
-  const visibleText = text.replace(/[\0\x1a\ufeff]/g, '');
-  return `\n${visibleText.replace(/\r\r\n|\r\n?/g, '\n')}\n\n`;
+  const visibleText = text
+    .replaceAll('\ufeff', '')
+    .replaceAll('\0', '')
+    .replaceAll('\x1a', '');
+  // A file that was converted to CRLF twice ends its lines with CR CR LF.
+  const lines = visibleText.replace(/\r\n/g, '\n').replace(/\r\n?/g, '\n');
+  return `\n${lines}\n\n`;
 }
 
 /**
@@ -114,28 +123,30 @@ function normalizeLines(text) {
 export function parseSubtitleText(subtitleText) {
   const source = normalizeLines(subtitleText);
   const isVtt = source.trimStart().startsWith('WEBVTT');
-  const timings = [...source.matchAll(TIMING_LINE)];
-  const header = source.slice(0, timings[0]?.index);
+  const fields = source.split(CUE);
+  const [header] = fields;
   const cues = [];
 
   let identifier = isVtt
-    ? splitOffIdentifier(header, '', isVtt).identifier
+    ? splitLooseBody(header, '', isVtt).nextIdentifier
     : header.trim();
-  timings.forEach((timing, index) => {
-    const body = source.slice(
-      timing.index + timing[0].length,
-      timings[index + 1]?.index,
-    );
-    const next = splitOffIdentifier(
-      isVtt ? body.replace(NOTE_BLOCK, '') : body,
-      identifier,
-      isVtt,
-    );
-    if (timing[3] !== undefined) {
-      cues.push(createCue(timing, isVtt ? identifier : '', next.text));
+  for (let index = 1; index < fields.length; index += FIELD_COUNT) {
+    let text = fields[index + TEXT_FIELD];
+    let nextIdentifier = fields[index + NEXT_INDEX_FIELD] ?? '';
+    if (text === undefined) {
+      const body = fields[index + LOOSE_BODY_FIELD];
+      ({text, nextIdentifier} = splitLooseBody(
+        isVtt ? body.replace(NOTE_BLOCK, '') : body,
+        identifier,
+        isVtt,
+      ));
     }
-    identifier = next.identifier;
-  });
+    const cue = createCue(fields, index, isVtt ? identifier : '', text);
+    if (cue) {
+      cues.push(cue);
+    }
+    identifier = nextIdentifier;
+  }
 
   const headerBlocks = (isVtt ? header.split('\n\n') : [])
     .map(block => block.trim())
@@ -143,44 +154,16 @@ export function parseSubtitleText(subtitleText) {
   return {headerBlocks, cues};
 }
 
-const createPaddedNumbers = digitCount =>
-  Array.from({length: 10 ** digitCount}, (_, value) =>
-    String(value).padStart(digitCount, '0'),
-  );
-const TWO_DIGITS = createPaddedNumbers(2);
-const THREE_DIGITS = createPaddedNumbers(3);
-
-/**
- * @param {number} timeMs A non-negative integer.
- * @param {'.' | ','} decimalMark
- * @returns {string}
- */
-export function formatTimestamp(timeMs, decimalMark) {
-  const totalSeconds = Math.floor(timeMs / 1000);
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = TWO_DIGITS[Math.floor(totalSeconds / 60) % 60];
-  const seconds = TWO_DIGITS[totalSeconds % 60];
-  return `${TWO_DIGITS[hours] ?? hours}:${minutes}:${seconds}${decimalMark}${THREE_DIGITS[timeMs % 1000]}`;
-}
-
-/**
- * @param {Cue} cue
- * @param {'.' | ','} decimalMark
- * @returns {string}
- */
-export function formatTiming({startMs, endMs}, decimalMark) {
-  return `${formatTimestamp(startMs, decimalMark)} --> ${formatTimestamp(endMs, decimalMark)}`;
-}
-
 /**
  * @param {SubtitleDocument} document
  * @returns {string}
  */
 export function formatVtt({headerBlocks, cues}) {
-  const cueBlocks = cues.map(cue => {
-    const identifierLine = cue.identifier && `${cue.identifier}\n`;
-    const settings = cue.settings && ` ${cue.settings}`;
-    return `${identifierLine}${formatTiming(cue, '.')}${settings}\n${cue.text}`;
+  const cueBlocks = cues.map(({identifier, start, end, settings, text}) => {
+    const timing = `${start} --> ${end}`;
+    const timingLine = settings ? `${timing} ${settings}` : timing;
+    const block = `${timingLine}\n${text}`;
+    return identifier ? `${identifier}\n${block}` : block;
   });
   return `${['WEBVTT'].concat(headerBlocks, cueBlocks).join('\n\n')}\n`;
 }

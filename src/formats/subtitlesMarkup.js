@@ -1,5 +1,6 @@
 import {decodeHTMLStrict} from 'entities';
-import {formatTimestamp, removeBlankLines} from './subtitlesCues.js';
+import {removeBlankLines} from './subtitlesCues.js';
+import {normalizeTimestamp, shiftTimestamp} from './subtitlesTime.js';
 
 const VTT_TAG = String.raw`<(/?(?:[biuc]|ruby|rt|v|lang))((?:\.[\w-]+)*)>|(<(?:v|lang)(?:\.[\w-]+)* [^<>\n]+>|<(?:\d+:)?\d\d:\d\d\.\d{3}>)`;
 const CHARACTER_REFERENCE = String.raw`&(?:[a-z][a-z\d]{1,30}|#\d{1,7}|#x[\da-f]{1,6});`;
@@ -14,7 +15,7 @@ const LINE_BREAK_TAG = /<br ?\/?>/gi;
 const TOP_ALIGNMENT_CODE = /\{\\an[789]/;
 // Anything but <b>, <i> and <u> around text, which most cues are limited to.
 const UNUSUAL_MARKUP = /[&{]|-->|<(?!\/[biu]>|[biu]>[^\s<])|^<\//;
-const INLINE_TIMESTAMP = /<(?:(\d+):)?(\d\d):(\d\d\.\d{3})>/g;
+const INLINE_TIMESTAMP = /<((?:\d+:)?\d\d:\d\d\.\d{3})>/g;
 
 function toVttToken(token, tagName, classNames, verbatimTag, reference) {
   return tagName
@@ -50,12 +51,13 @@ export function normalizeCueMarkup(cue) {
 
 /** Moves the karaoke timestamps inside a WebVTT cue's text. */
 export function shiftInlineTimestamps(cueText, offsetMs) {
-  return cueText.replace(INLINE_TIMESTAMP, (_, hours = 0, minutes, seconds) => {
-    const timeMs = Math.round(
-      (hours * 3600 + minutes * 60 + Number(seconds)) * 1000,
-    );
-    return `<${formatTimestamp(Math.max(timeMs + offsetMs, 0), '.')}>`;
-  });
+  if (!cueText.includes('<')) {
+    return cueText;
+  }
+  return cueText.replace(
+    INLINE_TIMESTAMP,
+    (_, time) => `<${shiftTimestamp(normalizeTimestamp(time), offsetMs)}>`,
+  );
 }
 
 /** Converts a WebVTT cue's text to SRT, which has only `<b>`, `<i>` and `<u>`. */
