@@ -25,6 +25,14 @@ describe('connect', () => {
     expect(tv.getMessages('LAUNCH')).toHaveLength(1);
   });
 
+  test('waits until the launched application takes media messages', async () => {
+    await startHarness();
+    tv.delayLaunch(100);
+    await harness.connect();
+    await harness.load();
+    expect(tv.getPlayerState()).toBe('PLAYING');
+  });
+
   test('a join leaves another application running', async () => {
     await startHarness();
     tv.takeOver();

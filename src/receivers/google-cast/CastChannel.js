@@ -1,6 +1,7 @@
+import {concatBytes} from '../../utils/byteChunks.js';
 import {ReceiverError} from '../ReceiverError.js';
 import {enforceTimeout} from '../timeouts.js';
-import {concatBytes, createFrameParser, encodeFrame} from './castFrames.js';
+import {createFrameParser, encodeFrame} from './castFrames.js';
 import {ERROR_TYPES, NAMESPACES, PLATFORM_ID} from './castProtocol.js';
 
 const SENDER_ID = 'sender-0';
@@ -148,7 +149,7 @@ export class CastChannel {
     const message = {sourceId: SENDER_ID, destinationId, namespace, payload};
     const frame = encodeFrame(message);
     if (this.#unsentBytes) {
-      this.#unsentBytes = concatBytes(this.#unsentBytes, frame);
+      this.#unsentBytes = concatBytes([this.#unsentBytes, frame]);
     } else {
       this.#unsentBytes = frame;
       Promise.resolve().then(() => this.#flush());

@@ -22,6 +22,10 @@ const findMediaApp = payload =>
       typeof app.transportId === 'string',
   );
 
+// An application that is still starting may be listed before it takes messages.
+const hasMediaNamespace = app =>
+  toObjectList(app?.namespaces).some(({name}) => name === NAMESPACES.media);
+
 /**
  * A connection to the Default Media Receiver on one Cast device.
  *
@@ -156,9 +160,10 @@ export class CastSession {
         this.#isAwaitingApproval = true;
         onApprovalRequired?.();
       }
-      const isRefusal =
-        payload.requestId === requestId && ERROR_TYPES.includes(payload.type);
-      return isRefusal || findMediaApp(payload) !== undefined;
+      const app = findMediaApp(payload);
+      return payload.requestId === requestId
+        ? ERROR_TYPES.includes(payload.type) || app !== undefined
+        : hasMediaNamespace(app);
     };
     const outcome = await this.#channel.waitForPayload(isLaunchOutcome, {
       operation: 'LAUNCH',

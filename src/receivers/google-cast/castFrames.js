@@ -1,4 +1,5 @@
 import {PbfReader, PbfWriter} from 'pbf';
+import {concatBytes} from '../../utils/byteChunks.js';
 import {ReceiverError} from '../ReceiverError.js';
 
 /**
@@ -40,18 +41,6 @@ function assertMessageSize(byteCount) {
 }
 
 /**
- * @param {Uint8Array} first
- * @param {Uint8Array} second
- * @returns {Uint8Array}
- */
-export function concatBytes(first, second) {
-  const bytes = new Uint8Array(first.length + second.length);
-  bytes.set(first);
-  bytes.set(second, first.length);
-  return bytes;
-}
-
-/**
  * @param {CastMessage} message
  * @returns {Uint8Array} The big-endian length, then the protobuf message.
  */
@@ -68,7 +57,7 @@ export function encodeFrame({sourceId, destinationId, namespace, payload}) {
 
   const header = new Uint8Array(HEADER_BYTES);
   new DataView(header.buffer).setUint32(0, body.length);
-  return concatBytes(header, body);
+  return concatBytes([header, body]);
 }
 
 function readFields(body) {

@@ -17,7 +17,12 @@ export class TestDevice {
   mediaSession = null;
   volume = {level: 0.5, muted: false, controlType: 'attenuation'};
   counters = {mediaSession: 0, queueItem: 0};
-  faults = {isSilent: false, nextLoad: null, isApprovalRequired: false};
+  faults = {
+    isSilent: false,
+    nextLoad: null,
+    isApprovalRequired: false,
+    launchDelayMs: 0,
+  };
   /** `answerApproval(isAllowed)` while the approval prompt is shown. */
   answerApproval = null;
   requests = [];
@@ -166,6 +171,18 @@ export class TestDevice {
       sendReply({type: 'LAUNCH_STATUS', status});
     if (appId !== DEFAULT_MEDIA_RECEIVER_APP_ID) {
       sendReply({type: 'LAUNCH_ERROR', reason: 'NOT_FOUND'});
+    } else if (this.faults.launchDelayMs > 0) {
+      const sessionId = randomUUID();
+      const startingApp = {appId, sessionId, transportId: sessionId};
+      sendReply({
+        type: 'RECEIVER_STATUS',
+        requestId: 0,
+        status: {applications: [startingApp]},
+      });
+      setTimeout(
+        () => this.switchApp(appId, requestId),
+        this.faults.launchDelayMs,
+      );
     } else if (!this.faults.isApprovalRequired) {
       this.switchApp(appId, requestId);
     } else {

@@ -124,6 +124,8 @@ function createControls(device) {
     },
     /** While silent, it accepts connections and neither reads nor writes. */
     setSilent: isSilent => (device.faults.isSilent = isSilent),
+    /** A launched application is then listed for `delayMs` before it takes messages. */
+    delayLaunch: delayMs => (device.faults.launchDelayMs = delayMs),
     /** Each LAUNCH then waits for `answerApproval`. */
     requireApproval: () => (device.faults.isApprovalRequired = true),
     answerApproval: isAllowed => device.answerApproval(isAllowed),
