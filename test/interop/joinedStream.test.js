@@ -1,4 +1,4 @@
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {createCastingFixture} from '../support/createCastingFixture.js';
 import {startTestRenderer} from '../support/dlnaRenderer/startTestRenderer.js';
 import {startKotlinHttpServer} from '../support/server/kotlinHttpServer.js';
@@ -37,14 +37,16 @@ const waitForDownload = earlierUrl =>
     return download?.isComplete && download.url !== earlierUrl && download;
   });
 
+/** Fails when ffprobe reports a decoding error. */
 function countFrames(bytes) {
-  const json = execFileSync(
+  const {stdout, stderr} = spawnSync(
     'ffprobe',
     '-v error -count_frames -show_streams -of json pipe:0'.split(' '),
-    {input: bytes},
+    {input: bytes, encoding: 'utf8'},
   );
+  expect(stderr).toBe('');
   return Object.fromEntries(
-    JSON.parse(json).streams.map(stream => [
+    JSON.parse(stdout).streams.map(stream => [
       stream.codec_name,
       Number(stream.nb_read_frames),
     ]),
