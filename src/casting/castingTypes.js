@@ -36,6 +36,7 @@
  * @property {Store<SessionState>} store
  * @property {Store<{positionSec: number}>} positionStore Ticks during playback; `store` does not.
  * @property {(item: CastItem, options?: {startSec?: number}) => Promise<void>} castItem
+ *   Without `startSec`, a part-watched item continues at its resume point.
  *   With no suitable TV connected, sets `pendingItem`, which opens the picker.
  * @property {(items: CastItem[], startIndex: number) => Promise<void>} castItems
  *   Replaces the queue (with an Undo notice when it was not empty) and casts `items[startIndex]`.
@@ -88,7 +89,7 @@
  * @property {(fromIndex: number, toIndex: number) => void} moveItem Indexes into `items`.
  * @property {() => void} clear
  * @property {(isShuffled: boolean) => void} setShuffle
- * @property {(repeatMode: 'off' | 'one' | 'all') => void} setRepeatMode Applies while the current item came from the queue.
+ * @property {(repeatMode: 'off' | 'one' | 'all') => void} setRepeatMode Casting a new item from outside the queue turns it off.
  * @property {() => CastItem[]} listAllItems Played items too, which Previous and repeat can still reach.
  *
  * @typedef {object} QueueState

@@ -4,8 +4,11 @@ import {createWakeLockSync} from './background/createWakeLockSync.js';
 import {createSleepTimer} from './createSleepTimer.js';
 import {createTimers} from './createTimers.js';
 import {createDevices} from './devices/createDevices.js';
+import {createPhotoTimer} from './queue/createPhotoTimer.js';
 import {createQueue} from './queue/createQueue.js';
+import {createQueueEndTracker} from './queue/createQueueEndTracker.js';
 import {createReceiverQueue} from './queue/createReceiverQueue.js';
+import {createResumeActions} from './resume/createResumeActions.js';
 import {createResumePoints} from './resume/createResumePoints.js';
 import {createConnectActions} from './session/createConnectActions.js';
 import {createConnection} from './session/createConnection.js';
@@ -71,11 +74,14 @@ export function createCastingServices(dependencies) {
   };
   const playback = createPlayback({...core, sleepTimer, autoAdvance});
   const rejoin = createRejoin({...core, selectionStore, sleepTimer});
-  const resumePoints = createResumePoints({
+  const queueEndTracker = createQueueEndTracker(core);
+  const resumePoints = createResumePoints({...core, selectionStore, rejoin});
+  const resumeActions = createResumeActions({
     ...core,
     playback,
+    controls,
+    resumePoints,
     selectionStore,
-    rejoin,
   });
   const connectActions = createConnectActions({...core, playback, rejoin});
   const tracks = createTracks({...core, subtitleStyle});
@@ -93,9 +99,12 @@ export function createCastingServices(dependencies) {
     sleepTimer,
     playback,
     resumePoints,
+    resumeActions,
     rejoin,
+    queueEndTracker,
     tracks,
     sessionStores,
+    createPhotoTimer(core),
     createReceiverQueue({...core, autoAdvance}),
     createPlaybackNotification({...core, sleepTimer, controls, stopCasting}),
     createWakeLockSync({...core, sleepTimer, autoAdvance}),
@@ -104,12 +113,16 @@ export function createCastingServices(dependencies) {
   return {
     devices: toService(devices),
     queue: toService(queue),
-    resumePoints: toService(resumePoints),
+    resumePoints: {
+      ...toService(resumePoints),
+      resumeItem: resumeActions.resumeItem,
+    },
     sleepTimer: toService(sleepTimer),
     tracks: toService(tracks),
     session: {
       store: sessionStores.store,
       positionStore: sessionStores.positionStore,
+      castItem: resumeActions.castItem,
       ...controls,
       ...playback.actions,
       ...connectActions.actions,
@@ -130,6 +143,7 @@ export function createCastingServices(dependencies) {
           subtitleStyle,
           resumePoints,
           rejoin,
+          queueEndTracker,
         ].map(module => module.restore()),
       );
       connectActions.rejoinLastSession();

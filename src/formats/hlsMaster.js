@@ -153,11 +153,16 @@ function markAsDefault(renditionLine) {
  * that the playlist lacks removes nothing, and the audio takes precedence.
  *
  * @param {string} text A master playlist; any other text is returned as it is.
- * @param {{qualityId?: string | null, audioRenditionId?: string | null}} selection
+ * @param {{qualityId?: string | null, audioRenditionId?: string | null, excludedUrls?: string[]}} selection
+ *   `excludedUrls` names variants to remove first.
  * @returns {string}
  */
-export function reduceHlsMaster(text, {qualityId, audioRenditionId}) {
-  const master = qualityId || audioRenditionId ? parseHlsMaster(text) : null;
+export function reduceHlsMaster(
+  text,
+  {qualityId, audioRenditionId, excludedUrls = []},
+) {
+  const hasSelection = qualityId || audioRenditionId || excludedUrls.length > 0;
+  const master = hasSelection ? parseHlsMaster(text) : null;
   if (!master) {
     return text;
   }
@@ -168,10 +173,11 @@ export function reduceHlsMaster(text, {qualityId, audioRenditionId}) {
       .map(({groupId}) => groupId),
   );
   const keptVariants = new Set(
-    filterIfAny(
-      filterIfAny(variants, variant => audioGroupIds.has(variant.audioGroupId)),
+    [
+      variant => !excludedUrls.includes(variant.url),
+      variant => audioGroupIds.has(variant.audioGroupId),
       variant => variant.qualityId === qualityId,
-    ),
+    ].reduce(filterIfAny, variants),
   );
 
   const newLines = [...lines];

@@ -159,3 +159,26 @@ test('a subtitle offset shows the cue later on a paused TV', async () => {
   await waitUntil(async () => (await app.tv.getActiveCues()).includes('Hello'));
   await waitUntil(() => app.tv.getPlayerState() === 'PAUSED');
 });
+
+test.each(['open', 'referer'])(
+  'a master playlist with a dead variant plays behind the %s gate',
+  async gate => {
+    await startConnected({gate});
+    app.origin.addRoute('hls-ts/high.m3u8', (_, response) =>
+      response.writeHead(404).end(),
+    );
+    await app.session.castItem(app.createWebItem('hls-ts/master.m3u8'));
+    expect(app.getSession().error).toBeNull();
+  },
+);
+
+test('a change that needs an expired link leaves the TV playing', async () => {
+  await startConnected();
+  await app.session.castItem(app.createWebItem('hls-ts/master.m3u8'));
+  await app.restartApp();
+  await waitUntilPlaying('hls-ts/master.m3u8');
+  app.origin.setGate('expired');
+  await app.tracks.selectQuality('90p');
+  expect(app.tv.getPlayerState()).toBe('PLAYING');
+  expect(app.shownNotices).toMatchObject([{detail: 'The link has expired.'}]);
+});

@@ -46,3 +46,37 @@ test("another app's media ends the session", async () => {
     {message: 'Disconnected from Bedroom TV'},
   ]);
 });
+
+test('a refused format is not reported as an unreachable phone', async () => {
+  app.origin.setGate('referer');
+  tv.failAction('SetAVTransportURI', 714, 714);
+  await app.session.castItem(createFilm('a'));
+  expect(app.getSession().error.detail).toBe(
+    "This TV doesn't support its format or sound.",
+  );
+});
+
+describe('a joined stream', () => {
+  test('that started at 0:32 of 0:40 advances the queue at its end', async () => {
+    app.queue.addItems([createFilm('next')]);
+    const item = app.createWebItem('hls-ts/low.m3u8');
+    await app.session.castItem(item, {startSec: 33});
+    tv.setPositionSec(7);
+    await waitUntil(() => app.getPositionSec() >= 39);
+    tv.stopFromRemote();
+    await waitUntil(() => app.getSession().item?.title !== item.title);
+    expect(app.getSession().item?.title).toBe('next');
+  });
+
+  test('is served with the features that its metadata declares', async () => {
+    await app.session.castItem(app.createWebItem('hls-ts/low.m3u8'));
+    const {headers} = tv.getLastDownload();
+    expect(headers['contentfeatures.dlna.org']).toBe(tv.getMedia().features);
+  });
+
+  test('keeps the duration of the whole item after a seek', async () => {
+    const item = app.createWebItem('hls-ts/low.m3u8');
+    await app.session.castItem(item, {startSec: 33});
+    expect(app.getSession().durationSec).toBe(40);
+  });
+});

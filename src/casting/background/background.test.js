@@ -120,6 +120,16 @@ describe("Android's background lock", () => {
     expect(wakeLocks.isBackgroundLockHeld).toBe(true);
   });
 
+  test.each([
+    ['is longer than', createVideos(['b', 'c', 'd', 'e'])],
+    ['has a relayed item after', [createVideo('b'), createVideo('c', RELAYED)]],
+  ])("is held when Up Next %s the TV's own queue", async (_name, items) => {
+    const {app, wakeLocks} = await startPlaying();
+    app.queue.addItems(items);
+    await waitForReplies();
+    expect(wakeLocks.isBackgroundLockHeld).toBe(true);
+  });
+
   test('is held until the sleep timer has ended the session', async () => {
     const {app, wakeLocks} = await startPlaying();
     app.sleepTimer.startCountdown(1);

@@ -23,13 +23,15 @@ export function createWakeLockSync({
       : wakeLocks.setScreenLock(isHeld);
   let isHeld = false;
 
-  function mustLoadNextItem(state) {
-    const hasNextItem =
+  // A sleeping phone misses the TV's advance, so it could not send more in time.
+  function mustSendLaterItem(state) {
+    const hasUnsentItem =
       queue.isRepeatingItem() ||
-      (autoAdvance.isEnabled() && queue.getNextItem() !== null);
+      (autoAdvance.isEnabled() &&
+        queue.getUpcomingItems().length > state.upcoming.length);
     const willEnd =
       isActive(state) && state.phase !== 'paused' && !state.isLive;
-    return hasNextItem && willEnd && state.upcoming.length === 0;
+    return hasUnsentItem && willEnd;
   }
 
   function isLockNeeded() {
@@ -44,7 +46,7 @@ export function createWakeLockSync({
       state.loadRequestId !== null ||
       sleepAt !== null ||
       sleepEndOfItem ||
-      mustLoadNextItem(state)
+      mustSendLaterItem(state)
     );
   }
 

@@ -4,6 +4,7 @@ import {createOriginClient} from '../../server/origin/createOriginClient.js';
 import {parseHttpUrl} from '../../utils/urls.js';
 import {createLoadPublisher} from './createLoadPublisher.js';
 import {guessFormat} from './guessFormat.js';
+import {preferHlsVersion} from './preferHlsVersion.js';
 import {prepareLocalLoad} from './prepareLocalLoad.js';
 import {prepareRemoteLoad} from './prepareRemoteLoad.js';
 import {createProbeResult} from './probeResult.js';
@@ -18,10 +19,26 @@ const PROBE_WAIT_MS = 3000;
  * @property {import('./deliveryTypes.js').DeliveryOptions} options
  * @property {import('./createLoadPublisher.js').LoadPublisher} publisher
  *
+ * @typedef {LoadContext & {probe: import('./deliveryTypes.js').ProbeResult}} RemoteLoadContext
+ *
  * @typedef {Partial<import('./deliveryTypes.js').PreparedLoad>
  *   & {media: import('../../server/routes/mediaHeaders.js').MediaDescription}} LoadParts
  *   What differs between the delivery modes.
  */
+
+/** Resolves to an empty, timed-out result when `probeResult` takes over `waitMs`. */
+function limitWait(probeResult, uri, waitMs) {
+  let timer;
+  const timeout = new Promise(resolve => {
+    timer = setTimeout(
+      () => resolve(createProbeResult(uri, {isTimedOut: true})),
+      waitMs,
+    );
+  });
+  return Promise.race([probeResult, timeout]).finally(() =>
+    clearTimeout(timer),
+  );
+}
 
 function assembleLoad({item, options, publisher}, {media, ...parts}) {
   return {
@@ -78,17 +95,14 @@ export function createDelivery({
 
   /** Falls back to what the item declares when the probe is slow or fails. */
   async function probeOrGuess(item, {isRelayForced}) {
-    let timer;
-    const probe = await Promise.race([
-      streamProbe.probeStream(item, {isRefresh: isRelayForced}),
-      new Promise(resolve => {
-        const result = createProbeResult(item.uri, {isTimedOut: true});
-        timer = setTimeout(() => resolve(result), probeWaitMs);
-      }),
-    ]);
-    clearTimeout(timer);
+    const guess = guessFormat(item.uri, item.mimeType);
+    const result = streamProbe.probeStream(item, {isRefresh: isRelayForced});
+    // The retry is the last attempt, so it does not rely on a guess.
+    const probe = await (guess.contentType && !isRelayForced
+      ? limitWait(result, item.uri, probeWaitMs)
+      : result);
     return probe.format === 'unknown' && !probe.contentType
-      ? {...probe, ...guessFormat(item.uri, item.mimeType)}
+      ? {...probe, ...guess}
       : probe;
   }
 
@@ -98,10 +112,12 @@ export function createDelivery({
       const parts =
         item.source === 'local'
           ? await prepareLocalLoad(context)
-          : await prepareRemoteLoad({
-              ...context,
-              probe: await probeOrGuess(item, options),
-            });
+          : await prepareRemoteLoad(
+              await preferHlsVersion(streamProbe, {
+                ...context,
+                probe: await probeOrGuess(item, options),
+              }),
+            );
       return assembleLoad(context, parts);
     } catch (error) {
       context.publisher.release();
@@ -113,14 +129,17 @@ export function createDelivery({
     if (item.source === 'local') {
       return null;
     }
-    const context = createContext(item, {capabilities});
-    const probe = await streamProbe.probeStream(item);
     try {
+      const context = await preferHlsVersion(streamProbe, {
+        ...createContext(item, {capabilities}),
+        probe: await streamProbe.probeStream(item),
+      });
+      const {probe} = context;
       const isDirect =
         probe.access !== 'unknown' &&
         selectDelivery(probe, context.options) === 'direct';
       return isDirect
-        ? assembleLoad(context, await prepareRemoteLoad({...context, probe}))
+        ? assembleLoad(context, await prepareRemoteLoad(context))
         : null;
     } catch {
       // The item's own `prepareLoad` reports the cause when its turn comes.

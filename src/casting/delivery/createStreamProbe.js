@@ -4,7 +4,7 @@ import {guessFormat} from './guessFormat.js';
 import {inspectStream} from './inspectStream.js';
 import {createProbeResult} from './probeResult.js';
 
-const PROBE_TIMEOUT_MS = 8000;
+const PROBE_TIMEOUT_MS = 12_000;
 const SUCCESS_LIFETIME_MS = 10 * 60_000;
 const FAILURE_LIFETIME_MS = 5000;
 const MAX_CACHED_COUNT = 200;

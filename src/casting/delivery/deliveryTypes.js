@@ -27,6 +27,7 @@
  * @property {boolean} isByteSeekable
  * @property {'ts' | 'fmp4' | null} hlsSegmentFormat
  * @property {'ts' | 'aac' | 'fmp4' | null} hlsAudioSegmentFormat
+ * @property {'type' | 'prefix' | null} segmentDisguise Segments declared as images or text; 'prefix' ones also start with such bytes.
  *
  * @typedef {{id: string, height: number | null, bandwidth: number}} Quality
  * @typedef {{id: string, name: string, language: string | null, isDefault: boolean}} AudioRendition
@@ -46,7 +47,8 @@
  *
  * @typedef {object} DeliveryOptions
  * @property {import('../../receivers/receiverTypes.js').ReceiverCapabilities} capabilities
- * @property {boolean} [isRelayForced] The retry after a failed direct load.
+ * @property {boolean} [isRelayForced] The retry after a failed load.
+ * @property {boolean} [isOptional] The TV is playing the item, so an expired link is refused instead of tried.
  * @property {number} [startSec]
  * @property {{text: string, format: 'vtt' | 'srt'} | null} [subtitle] Already shifted and in the TV's format.
  * @property {string | null} [qualityId]
@@ -60,10 +62,10 @@
  * @property {import('../../receivers/receiverTypes.js').LoadOptions} loadOptions
  *   `kind`, `title`, `artist`, `album`, `artUrl`, `isLive`, `isByteSeekable`, `durationSec`,
  *   the HLS segment formats, `startSec` and `isMediaBeingFetched`.
- * @property {number} positionOffsetSec Add to the TV's position; non-zero for a joined stream.
+ * @property {number} positionOffsetSec Add to the TV's position; non-zero for a joined stream, whose `durationSec` counts from there.
  * @property {Quality[]} qualities
  * @property {AudioRendition[]} audioRenditions
- * @property {(receiverCode: string) => DeliveryErrorCode | 'phoneUnreachable' | null} getFailureCode
+ * @property {(receiverCode?: string) => DeliveryErrorCode | 'phoneUnreachable' | null} getFailureCode
  *   After the TV failed with `receiverCode`: a better cause that the media server saw, such as an expired link.
  * @property {() => void} release Expires this load's URLs.
  *

@@ -9,38 +9,27 @@ import {
   resolvePlaylist,
 } from '../../server/origin/resolvePlaylist.js';
 import {HLS_CONTENT_TYPE} from '../castItem.js';
-import {guessFormat} from './guessFormat.js';
-import {loadMediaPlaylist, readMediaPlaylist} from './loadMediaPlaylist.js';
-import {sampleResource} from './sampleResource.js';
-
-const MAX_VARIANT_ATTEMPTS = 3;
-const SEGMENT_FORMATS = {mpegTs: 'ts', mp4: 'fmp4', audio: 'aac'};
+import {inspectSegment} from './inspectSegment.js';
+import {
+  loadMediaPlaylist,
+  readMediaPlaylist,
+  tryVariants,
+} from './loadMediaPlaylist.js';
 
 /** The oldest segments of a live playlist may already be gone. */
 function selectSampleSegment({segments, isLive}) {
   return isLive ? (segments.at(-2) ?? segments[0]) : segments[0];
 }
 
-async function findSegmentFormat(origin, segment) {
-  if (!segment) {
-    return null;
-  }
-  if (segment.initUrl) {
-    return 'fmp4';
-  }
-  const formatByExtension = SEGMENT_FORMATS[guessFormat(segment.url).format];
-  if (formatByExtension || segment.keyUrl) {
-    return formatByExtension ?? 'ts';
-  }
-  const sample = await sampleResource(origin, segment.url).catch(() => null);
-  return SEGMENT_FORMATS[sample?.format] ?? 'ts';
-}
-
 async function inspectMediaPlaylist(origin, playlist) {
   const segment = selectSampleSegment(playlist);
+  const {format = null, disguise = null} = segment
+    ? await inspectSegment(origin, segment)
+    : {};
   return {
     playlist,
-    segmentFormat: await findSegmentFormat(origin, segment),
+    segmentFormat: format,
+    segmentDisguise: disguise,
     resourceUrls: [segment?.url, segment?.keyUrl, segment?.initUrl],
   };
 }
@@ -51,22 +40,14 @@ async function inspectChild(origin, url, variables) {
   return {...child, resourceUrls: [url, ...child.resourceUrls]};
 }
 
-/** A player passes over a dead variant, so one does not fail the probe. */
-async function inspectWorkingVariant(origin, master, variables, index = 0) {
-  const variant = master.variants[index];
-  const audioUrl = findDefaultAudio(master, variant)?.url;
-  try {
-    return await Promise.all([
+function inspectWorkingVariant(origin, master, variables) {
+  return tryVariants(master.variants, variant => {
+    const audioUrl = findDefaultAudio(master, variant)?.url;
+    return Promise.all([
       inspectChild(origin, variant.url, variables),
       audioUrl ? inspectChild(origin, audioUrl, variables) : null,
     ]);
-  } catch (error) {
-    const attemptCount = Math.min(master.variants.length, MAX_VARIANT_ATTEMPTS);
-    if (error.code === 'unsupportedScheme' || index + 1 >= attemptCount) {
-      throw error;
-    }
-    return inspectWorkingVariant(origin, master, variables, index + 1);
-  }
+  });
 }
 
 function describeMaster(master) {
@@ -89,6 +70,7 @@ function describeMedia(main, audio) {
     durationSec: isLive ? null : durationSec,
     hlsSegmentFormat: main.segmentFormat === 'aac' ? null : main.segmentFormat,
     hlsAudioSegmentFormat: (audio ?? main).segmentFormat,
+    segmentDisguise: main.segmentDisguise,
     resourceUrls: [...main.resourceUrls, ...(audio?.resourceUrls ?? [])].filter(
       url => url && isHttpUrl(url),
     ),

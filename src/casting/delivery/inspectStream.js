@@ -39,7 +39,7 @@ async function describeStream(origin, uri) {
   }
   const playlist = sample.isWhole
     ? {text: decodePlaylist(sample.bytes), url: sample.url}
-    : await origin.downloadPlaylist(uri);
+    : await origin.downloadPlaylist(sample.url);
   return {sample, ...(await inspectHls(origin, playlist))};
 }
 

@@ -2,23 +2,35 @@ import {findDefaultAudio, parseHlsMaster} from '../../formats/hlsMaster.js';
 import {DeliveryError} from '../../server/DeliveryError.js';
 import {resolvePlaylist} from '../../server/origin/resolvePlaylist.js';
 import {isSelfContained} from '../../server/routes/createJoinedRoute.js';
-import {loadMediaPlaylist, readMediaPlaylist} from './loadMediaPlaylist.js';
+import {
+  loadMediaPlaylist,
+  readMediaPlaylist,
+  tryVariants,
+} from './loadMediaPlaylist.js';
 
 // A joined stream cannot adapt, and every smart TV decodes this height.
 const MAX_DEFAULT_HEIGHT = 1080;
 
-function selectVariant(master, qualityId) {
+/** The variants that hold their own audio, the most suitable first. */
+function rankVariants(master, qualityId) {
   const variants = master.variants.filter(
     variant => !findDefaultAudio(master, variant)?.url,
   );
   if (variants.length === 0) {
     throw new DeliveryError('unsupportedHls', 'The audio is a separate stream');
   }
-  return (
-    variants.find(variant => variant.qualityId === qualityId) ??
-    variants.find(({height}) => height && height <= MAX_DEFAULT_HEIGHT) ??
-    variants[0]
-  );
+  return [
+    ...new Set([
+      ...variants.filter(variant => variant.qualityId === qualityId),
+      ...variants.filter(({height}) => height && height <= MAX_DEFAULT_HEIGHT),
+      ...variants,
+    ]),
+  ];
+}
+
+async function loadVariant(origin, {url}, variables) {
+  const loadPlaylist = () => loadMediaPlaylist(origin, url, variables);
+  return {playlist: await loadPlaylist(), loadPlaylist};
 }
 
 function findStart(segments, startSec) {
@@ -46,9 +58,14 @@ export async function planJoinedStream(origin, url, {qualityId, startSec = 0}) {
   const variables = new Map();
   const text = resolvePlaylist(await origin.downloadPlaylist(url), {variables});
   const master = parseHlsMaster(text);
-  const playlistUrl = master ? selectVariant(master, qualityId).url : url;
-  const loadPlaylist = () => loadMediaPlaylist(origin, playlistUrl, variables);
-  const playlist = master ? await loadPlaylist() : readMediaPlaylist(text);
+  const {playlist, loadPlaylist} = master
+    ? await tryVariants(rankVariants(master, qualityId), variant =>
+        loadVariant(origin, variant, variables),
+      )
+    : {
+        playlist: readMediaPlaylist(text),
+        loadPlaylist: () => loadMediaPlaylist(origin, url, variables),
+      };
   const {segments, isLive} = playlist;
   if (playlist.isProtected) {
     throw new DeliveryError('protected', 'The playlist has a DRM key');
@@ -59,7 +76,8 @@ export async function planJoinedStream(origin, url, {qualityId, startSec = 0}) {
   const {index, offsetSec} = findStart(segments, isLive ? 0 : startSec);
   return {
     isLive,
-    durationSec: isLive ? null : playlist.durationSec,
+    // A TV tells the end from its stop button by this duration.
+    durationSec: isLive ? null : playlist.durationSec - offsetSec,
     offsetSec,
     segments: segments.slice(index),
     loadPlaylist,

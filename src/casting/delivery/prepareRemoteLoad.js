@@ -13,12 +13,17 @@ import {selectDelivery} from './selectDelivery.js';
 
 // The MPEG-TS type that DLNA TVs accept most widely.
 const JOINED_CONTENT_TYPE = 'video/mpeg';
+const SEGMENT_EXTENSIONS = {ts: '.ts', fmp4: '.mp4', aac: '.aac'};
 
 function createOrigin({platform, item, probe}) {
   const headers = probe.isRefererRefused
     ? removeReferer(item.headers)
     : item.headers;
-  return createOriginClient({platform, stream: {...item, headers}});
+  return createOriginClient({
+    platform,
+    stream: {...item, headers},
+    finalUrl: probe.finalUrl,
+  });
 }
 
 async function prepareJoinedLoad(context) {
@@ -41,13 +46,27 @@ async function prepareJoinedLoad(context) {
   return {
     mode: 'joined',
     url: await publisher.publishMedia(
-      createJoinedRoute({...plan, origin, media}),
+      createJoinedRoute({
+        ...plan,
+        origin,
+        media,
+        hasPrefix: probe.segmentDisguise === 'prefix',
+      }),
     ),
     media,
     loadOptions: {durationSec: plan.durationSec, startSec: 0},
     positionOffsetSec: plan.offsetSec,
     qualities: probe.qualities,
   };
+}
+
+function describeDisguise({segmentDisguise, hlsSegmentFormat}) {
+  return (
+    segmentDisguise && {
+      extension: SEGMENT_EXTENSIONS[hlsSegmentFormat ?? 'aac'],
+      hasPrefix: segmentDisguise === 'prefix',
+    }
+  );
 }
 
 /** Null when the TV needs nothing of the stream from the phone. */
@@ -67,12 +86,17 @@ function createStreamRoute(context, mode, media) {
     return createReducedMasterRoute({...source, selection});
   }
   return isHls
-    ? createHlsRelayRoute({...source, selection})
+    ? createHlsRelayRoute({
+        ...source,
+        selection,
+        disguise: describeDisguise(probe),
+        omitsDeadVariants: options.isRelayForced,
+      })
     : createRelayRoute({...source, media});
 }
 
 /**
- * @param {import('./createDelivery.js').LoadContext & {probe: import('./deliveryTypes.js').ProbeResult}} context
+ * @param {import('./createDelivery.js').RemoteLoadContext} context
  * @returns {Promise<import('./createDelivery.js').LoadParts>}
  */
 export async function prepareRemoteLoad(context) {

@@ -24,6 +24,7 @@ export function createProbeResult(uri, fields) {
     isByteSeekable: true,
     hlsSegmentFormat: null,
     hlsAudioSegmentFormat: null,
+    segmentDisguise: null,
     ...fields,
   };
 }

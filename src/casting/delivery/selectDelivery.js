@@ -8,11 +8,14 @@ import {DeliveryError} from '../../server/DeliveryError.js';
  */
 export const isGoogleCast = capabilities => capabilities.requiresCors;
 
-function findRefusalCode(probe, {capabilities, isRelayForced}) {
+function findRefusalCode(probe, {capabilities, isRelayForced, isOptional}) {
   if (probe.isProtected) {
     return 'protected';
   }
-  if (probe.errorCode === 'unsupportedScheme') {
+  if (
+    probe.errorCode === 'unsupportedScheme' ||
+    (isOptional && probe.errorCode === 'linkExpired')
+  ) {
     return probe.errorCode;
   }
   // A TV may succeed where the probe failed, so only its retry is refused.
@@ -58,6 +61,7 @@ export function selectDelivery(probe, options) {
   const needsRelay =
     isRelayForced ||
     needsCaptionHeader ||
+    probe.segmentDisguise !== null ||
     probe.access === 'gated' ||
     (probe.access === 'noCors' && needsCors);
   return needsRelay ? 'relay' : 'direct';

@@ -1,7 +1,5 @@
 import {hasM3uHeader} from '../../formats/hls.js';
-
-const TS_PACKET_BYTES = 188;
-const TS_SYNC_BYTE = 0x47;
+import {findTsOffset} from '../../formats/hlsSegments.js';
 
 /** How many leading bytes `sniffFormat` reads. */
 export const SNIFF_BYTES = 1024;
@@ -22,17 +20,6 @@ const SIGNATURES = [
   [/^\s*(<(!doctype|html|head|body|script|\?xml)|\{\s*")/i, 'notMedia', null],
 ];
 
-/** A live stream may start in the middle of a packet. */
-function hasTsPackets(bytes) {
-  return bytes
-    .subarray(0, TS_PACKET_BYTES)
-    .some((_, offset) =>
-      [0, 1, 2].every(
-        index => bytes[offset + index * TS_PACKET_BYTES] === TS_SYNC_BYTE,
-      ),
-    );
-}
-
 /**
  * Identifies a stream from its first bytes, whatever its URL and declared type.
  *
@@ -51,7 +38,7 @@ export function sniffFormat(bytes) {
   if (signature) {
     return {format: signature[1], contentType: signature[2]};
   }
-  return hasTsPackets(bytes)
+  return findTsOffset(bytes) >= 0
     ? {format: 'mpegTs', contentType: 'video/mp2t'}
     : {format: 'unknown', contentType: null};
 }

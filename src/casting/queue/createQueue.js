@@ -3,12 +3,14 @@ import {persistStore} from '../../storage/persistStore.js';
 import {clamp} from '../../utils/clamp.js';
 import {createId} from '../../utils/createId.js';
 import {canPlayOn} from '../session/sessionState.js';
+import {RECEIVER_QUEUE_LENGTH} from './createReceiverQueue.js';
 import * as queueEdits from './queueEdits.js';
 import * as queueModel from './queueModel.js';
 
 const ENTRIES_RECORD_NAME = 'queue';
 const MODES_RECORD_NAME = 'queueModes';
-const UPCOMING_ITEM_COUNT = 3;
+// One more than the TV's own queue holds, which tells whether it needs topping up.
+const UPCOMING_ITEM_COUNT = RECEIVER_QUEUE_LENGTH + 1;
 const {MAX_QUEUE_LENGTH} = queueModel;
 
 const FULL_NOTICE = {
@@ -47,7 +49,11 @@ const toListedItems = entries =>
 function applySessionEvent(model, {event, state, previous}) {
   switch (event.type) {
     case 'itemRequested':
-      return queueModel.startItem(model, state.item, event.request.direction);
+      return queueModel.startItem(
+        queueModel.resetRepeatFor(model, state.item),
+        state.item,
+        event.request.direction,
+      );
     case 'playbackAdopted':
       return queueModel.adoptItems(model, [...event.passedItems, event.item]);
     case 'itemFailed':
@@ -208,6 +214,8 @@ export function createQueue({machine, storage, notices, itemLock}) {
       listAllItems: () => getModel().entries.map(({item}) => item),
     },
     replaceItems,
+    markPlayed: itemIds =>
+      updateModel(model => queueModel.markPlayed(model, itemIds)),
     findItem: itemId => queueModel.findEntry(getModel(), itemId)?.item ?? null,
     isQueued: item => queuedIds.has(item.id),
     getNextItem: () => upcomingItems[0] ?? null,
@@ -215,11 +223,12 @@ export function createQueue({machine, storage, notices, itemLock}) {
     getPreviousItem: () => getModel().previousItems.at(-1) ?? null,
     isRepeatingItem() {
       const {repeatMode, currentItem} = getModel();
-      return (
-        repeatMode === 'one' &&
-        queuedIds.has(currentItem?.id) &&
-        canPlay(currentItem)
-      );
+      if (!currentItem || !canPlay(currentItem)) {
+        return false;
+      }
+      const isOnlyItem =
+        !queuedIds.has(currentItem.id) && upcomingItems.length === 0;
+      return repeatMode === 'one' || (repeatMode === 'all' && isOnlyItem);
     },
     restore,
     dispose: () => unsubscribers.forEach(unsubscribe => unsubscribe()),

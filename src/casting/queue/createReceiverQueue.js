@@ -3,6 +3,8 @@ import {coalesceRuns} from '../coalesceRuns.js';
 import {createCustomData, createLoad} from '../session/loadIdentity.js';
 import {isControllable, isSettled} from '../session/sessionState.js';
 
+export const RECEIVER_QUEUE_LENGTH = 3;
+
 const listLoadIds = entries => entries.map(({load}) => load.id);
 
 /**
@@ -25,7 +27,7 @@ export function createReceiverQueue({
     if (!autoAdvance.isEnabled() || queue.isRepeatingItem()) {
       return [];
     }
-    const items = queue.getUpcomingItems();
+    const items = queue.getUpcomingItems().slice(0, RECEIVER_QUEUE_LENGTH);
     // The TV's queue cannot hold the same item twice, nor any photo.
     const endIndex = items.findIndex(
       item => item.id === currentItem.id || item.kind === 'photo',

@@ -100,10 +100,10 @@ function leaveCurrentItem(model, direction) {
   const startingStatus = direction === 'next' ? 'played' : 'unplayed';
   const leftModel = setStatus(model, isStarting, startingStatus);
   const leftEntry = leftModel.entries.find(isCurrent);
-  const isRemembered =
-    currentItem &&
-    currentItem.kind !== 'photo' &&
-    !(leftEntry && isListed(leftEntry));
+  // The photo viewer deletes the file of a photo that it has replaced.
+  const isRemembered = leftEntry
+    ? !isListed(leftEntry)
+    : currentItem && currentItem.kind !== 'photo';
   return isRemembered
     ? {
         ...leftModel,
@@ -143,6 +143,27 @@ export function startItem(model, item, direction) {
     );
   }
   return {...setStatus(next, isTarget, 'starting'), currentItem: item};
+}
+
+/** Turns repeat off for a new item from outside the queue, so that a mode left on from an album does not loop a film. */
+export function resetRepeatFor(model, item) {
+  const latestItem = model.currentItem ?? model.previousItems.at(-1);
+  const keepsRepeat =
+    item.id === latestItem?.id ||
+    item.kind === 'photo' ||
+    findEntry(model, item.id);
+  return keepsRepeat ? model : {...model, repeatMode: 'off'};
+}
+
+/** Records that the TV played the entries of `itemIds`, in that order, while the app was away. */
+export function markPlayed(model, itemIds) {
+  const entries = itemIds
+    .map(itemId => findEntry(model, itemId))
+    .filter(entry => entry?.status === 'unplayed');
+  return {
+    ...setStatus(model, entry => entries.includes(entry), 'played'),
+    previousItems: [...model.previousItems, ...entries.map(({item}) => item)],
+  };
 }
 
 /** Records that the TV plays the current item. */

@@ -1,6 +1,5 @@
 import {createStore} from 'zustand/vanilla';
 import {persistStore} from '../../storage/persistStore.js';
-import {createId} from '../../utils/createId.js';
 import {isLongOutage} from '../session/outage.js';
 import {
   isActive,
@@ -14,7 +13,8 @@ export const MAX_RESUME_POINT_COUNT = 100;
 const RECORD_NAME = 'resumePoints';
 // Leaves room for one clock tick at double speed within the 10 s that a crash may lose.
 const SAVE_DISTANCE_SEC = 9;
-const MIN_DURATION_SEC = 60;
+// By `CastItem.kind`. Songs would crowd out the videos; podcasts and audiobooks are longer.
+const MIN_DURATIONS_SEC = {video: 60, audio: 20 * 60, photo: Infinity};
 const MIN_POSITION_SEC = 5;
 const FINISHED_REMAINDER_SEC = 30;
 const FINISHED_REMAINDER_RATIO = 0.05;
@@ -22,19 +22,17 @@ const FINISHED_REMAINDER_RATIO = 0.05;
 const isResumable = ({item, hasStarted, isLive, durationSec}) =>
   hasStarted &&
   !item.isPrivate &&
-  item.kind !== 'photo' &&
   !isLive &&
-  durationSec > MIN_DURATION_SEC;
+  durationSec > MIN_DURATIONS_SEC[item.kind];
 
 const isFinished = (positionSec, durationSec) =>
   durationSec - positionSec <=
   Math.max(FINISHED_REMAINDER_SEC, durationSec * FINISHED_REMAINDER_RATIO);
 
-/** Continue Watching: records the position of the current item and resumes from it. */
+/** Continue Watching: records the position of the current item. */
 export function createResumePoints({
   machine,
   clock,
-  playback,
   selectionStore,
   rejoin,
   storage,
@@ -118,21 +116,8 @@ export function createResumePoints({
 
   return {
     store,
+    findPoint,
     actions: {
-      async resumeItem(itemKey) {
-        const point = findPoint(itemKey);
-        if (!point) {
-          return;
-        }
-        await playback.runUnlocked(point.item, async () =>
-          playback.playRequest({
-            item: {...point.item, id: createId()},
-            startSec: point.positionSec,
-            selection: await selectionStore.fromRecord(point.selection),
-          }),
-        );
-      },
-
       removePoint(itemKey) {
         const point = findPoint(itemKey);
         if (!point) {

@@ -2,6 +2,7 @@ import {
   advanceSec,
   BEDROOM_TV,
   createVideo,
+  createVideos,
   SPEAKER,
   startFakeCasting,
   TV,
@@ -255,6 +256,31 @@ describe('losing a TV', () => {
     expect(app.getSession().receiver).toBeNull();
     expect(app.getLastNotice().detail).toMatch('Another app');
     expect(app.getPoints()).toHaveLength(1);
+  });
+
+  test('a TV that leaves a long pause by itself is not called a takeover', async () => {
+    const app = await startFakeCasting();
+    await app.cast(createVideo('film'), {startSec: 240});
+    app.session.pause();
+    await advanceSec(20 * 60);
+    app.tv.dropConnection('takenOver');
+    expect(app.shownNotices).toEqual([
+      {message: 'Casting to Living Room TV has ended'},
+    ]);
+  });
+
+  test('Next pressed while Wi-Fi is down does not fail the queue', async () => {
+    const app = await startFakeCasting();
+    await app.castAll(createVideos(['a', 'b', 'c'], {source: 'local'}));
+    app.delivery.errorCode = 'serverUnavailable';
+    app.tv.setReceivers([]);
+    app.tv.dropConnection();
+    app.session.playNext();
+    await advanceSec(3);
+    app.delivery.errorCode = null;
+    app.tv.setReceivers([TV]);
+    await advanceSec(3);
+    expect(app.getTvTitle()).toBe('b');
   });
 
   test("another sender's media on the same TV is a takeover", async () => {

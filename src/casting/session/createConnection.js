@@ -202,8 +202,10 @@ export function createConnection({
       return;
     }
     if (reason === 'takenOver') {
-      // An idle TV also leaves the casting screen by itself after a few minutes.
-      close(isActive(machine.getState()) ? 'takenOver' : 'playbackGone');
+      // A TV also leaves the casting screen by itself, after 5 minutes idle or 20 paused.
+      const state = machine.getState();
+      const wasPlaying = isActive(state) && state.phase !== 'paused';
+      close(wasPlaying ? 'takenOver' : 'playbackGone');
     } else {
       reconnect();
     }

@@ -19,7 +19,16 @@ const RELEASING_EVENTS = [
 
 /** A TV reports every failed fetch alike; the media server knows the cause. */
 const getFailureCode = (code, prepared) =>
-  code === 'notConnected' ? code : (prepared?.getFailureCode() ?? code);
+  code === 'notConnected' ? code : (prepared?.getFailureCode(code) ?? code);
+
+const hasOriginFailed = prepared =>
+  ['linkExpired', 'streamUnreachable'].includes(prepared?.getFailureCode());
+
+/** The retry probes again, relays, and omits dead variants. */
+const canRetry = ({prepared, isRelayForced}) =>
+  !isRelayForced &&
+  (prepared?.mode === 'direct' ||
+    (prepared?.mode === 'relay' && hasOriginFailed(prepared)));
 
 /**
  * Prepares and sends loads. Each request has an id, and every step after an
@@ -64,12 +73,18 @@ export function createLoader({
   }
 
   async function attemptLoad(attempt) {
+    // Without Wi-Fi nothing can be prepared, and each queue item would fail in turn.
+    await machine.waitUntil(({link}) => link !== 'reconnecting');
+    if (isReplaced(attempt)) {
+      return;
+    }
     const {item, selection, capabilities, isLive, positionSec} =
       machine.getState();
     attempt.prepared = null;
     const prepared = await delivery.prepareLoad(item, {
       capabilities,
       isRelayForced: attempt.isRelayForced,
+      isOptional: attempt.isOptional,
       startSec: isLive ? undefined : positionSec,
       subtitle: createSubtitleForLoad(selection, capabilities.subtitleFormat),
       qualityId: selection.qualityId,
@@ -129,7 +144,7 @@ export function createLoader({
       if (isReplaced(attempt)) {
         return;
       }
-      if (attempt.prepared?.mode === 'direct' && !attempt.isRelayForced) {
+      if (canRetry(attempt)) {
         await runAttempts({...attempt, isRelayForced: true});
       } else {
         handleFailure(attempt, error);
@@ -202,6 +217,7 @@ export function createLoader({
     },
 
     republishItem,
+    hasOriginFailed: () => hasOriginFailed(publishedLoads.at(-1)),
 
     /** Retries media that failed after the TV accepted it, or fails the item. */
     async recoverItem(errorCode) {

@@ -127,10 +127,9 @@ export function createPlayback({
   return {
     playRequest,
     playPendingRequest,
+    playUnlocked,
     runUnlocked,
     actions: {
-      castItem: (item, {startSec} = {}) => playUnlocked({item, startSec}),
-
       async castItems(items, startIndex) {
         if (items[startIndex]) {
           await runUnlocked(items[startIndex], () =>

@@ -1,4 +1,5 @@
 import {hasActiveMedia} from '../../receivers/receiverStatus.js';
+import {isGoogleCast} from '../delivery/selectDelivery.js';
 import {findAdvance, isMediaOfLoad} from './loadIdentity.js';
 import {explainIdleReceiver} from './outage.js';
 import {isActive, isSettled} from './sessionState.js';
@@ -33,10 +34,15 @@ export function createStatusRouter({
   }
 
   function applyOwnStatus(status) {
-    const isPhoto = machine.getState().item.kind === 'photo';
-    if (status.state === 'error') {
+    const {item, capabilities} = machine.getState();
+    // A DLNA TV reports a stream that broke off as it does its own stop button.
+    const hasBrokenOff =
+      status.state === 'idle' &&
+      !isGoogleCast(capabilities) &&
+      loader.hasOriginFailed();
+    if (status.state === 'error' || hasBrokenOff) {
       loader.recoverItem(status.errorCode);
-    } else if (isPhoto) {
+    } else if (item.kind === 'photo') {
       // TVs disagree on the state of a displayed photo.
     } else if (status.state === 'idle') {
       machine.dispatch('playbackStopped');

@@ -12,12 +12,13 @@ import {createId} from '../../utils/createId.js';
  * @returns {Load}
  */
 export function createLoad(item, prepared, {isRetry = false} = {}) {
+  const {durationSec} = prepared.loadOptions;
   return {
     id: createId(),
     mode: prepared.mode,
     url: prepared.url,
     positionOffsetSec: prepared.positionOffsetSec,
-    durationSec: prepared.loadOptions.durationSec ?? null,
+    durationSec: durationSec ? prepared.positionOffsetSec + durationSec : null,
     isLive: prepared.loadOptions.isLive ?? item.isLive,
     isRetry,
     qualities: prepared.qualities,

@@ -159,6 +159,22 @@ describe('failures', () => {
     expect(app.getSession().state).toBe('error');
   });
 
+  test.each([
+    [
+      'after the site broke off gets the item again',
+      'streamUnreachable',
+      'playing',
+    ],
+    ['with no failure was stopped by its remote', null, 'idle'],
+  ])('a DLNA TV that stops %s', async (_name, failureCode, state) => {
+    const app = await startFakeCasting({capabilities: {requiresCors: false}});
+    await app.cast(createVideo('film', {query: 'mode=joined'}));
+    app.delivery.failureCode = failureCode;
+    app.sendStatus({state: 'idle'});
+    await waitForReplies();
+    expect(app.getSession().state).toBe(state);
+  });
+
   test('a TV that buffers for 45 s gets the item again', async () => {
     const app = await startFakeCasting();
     await app.cast(createVideo('film'));

@@ -1,28 +1,31 @@
-import {isActive, isServedByPhone, selectPositionSec} from './sessionState.js';
+import {isActive, isServedByPhone} from './sessionState.js';
 
 // After a longer outage the viewer may have moved on, so the app neither
 // launches anything on the TV nor assumes that it kept playing.
 const MAX_BRIEF_OUTAGE_MS = 60_000;
 // With nothing playing, there is less to keep and the TV may show another app.
 const MAX_IDLE_OUTAGE_MS = 15_000;
-const END_TOLERANCE_SEC = 2;
+const END_TOLERANCE_MS = 2000;
 
 export const isLongOutage = ({lostAtMs}) =>
   lostAtMs !== null && Date.now() - lostAtMs > MAX_BRIEF_OUTAGE_MS;
 
-function hasPlayedEverything(state, nowMs) {
+/**
+ * @param {import('./sessionState.js').MachineState} state
+ * @returns {number | null} When the TV finishes the item and its own queue; null unless it is playing and every duration is known.
+ */
+export function estimateQueueEndMs(state) {
   const durationsSec = [
     state.durationSec,
     ...state.upcoming.map(
       ({item, load}) => load.durationSec ?? item.durationSec,
     ),
   ];
-  const playedSec = selectPositionSec({...state, durationSec: null}, nowMs);
-  return (
-    state.phase === 'playing' &&
-    !durationsSec.includes(null) &&
-    playedSec + END_TOLERANCE_SEC >= durationsSec.reduce((a, b) => a + b)
-  );
+  if (state.phase !== 'playing' || durationsSec.includes(null)) {
+    return null;
+  }
+  const remainingSec = durationsSec.reduce((a, b) => a + b) - state.positionSec;
+  return state.measuredAtMs + (remainingSec / state.speed) * 1000;
 }
 
 /**
@@ -43,7 +46,7 @@ export function explainIdleReceiver(state) {
   if (!isActive(state)) {
     return nowMs - state.lostAtMs < MAX_IDLE_OUTAGE_MS ? 'expected' : 'unknown';
   }
-  if (hasPlayedEverything(state, nowMs)) {
+  if (nowMs + END_TOLERANCE_MS >= (estimateQueueEndMs(state) ?? Infinity)) {
     return 'finished';
   }
   return isServedByPhone(state) ? 'sourceLost' : 'unknown';

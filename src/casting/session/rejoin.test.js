@@ -67,6 +67,40 @@ describe('after a restart', () => {
     expect(app.shownNotices).toEqual([]);
   });
 
+  test('items that the TV had the time to finish leave Up Next', async () => {
+    const app = await startFakeCasting();
+    await app.castAll(createVideos(['a', 'b', 'c', 'd', 'e']));
+    await app.restartApp({afterSec: 2500});
+    expect(app.getQueueTitles()).toEqual(['e']);
+  });
+
+  test('items stay in Up Next when the TV stopped before their end', async () => {
+    const app = await startFakeCasting();
+    await app.castAll(createVideos(['a', 'b', 'c']));
+    app.tv.stop();
+    await app.restartApp({afterSec: 1000});
+    expect(app.getQueueTitles()).toEqual(['b', 'c']);
+  });
+
+  test('items stay in Up Next when the TV was left paused', async () => {
+    const app = await startFakeCasting();
+    await app.castAll(createVideos(['a', 'b']));
+    app.session.pause();
+    await waitForReplies();
+    app.tv.stop();
+    await app.restartApp({afterSec: 2500});
+    expect(app.getQueueTitles()).toEqual(['b']);
+  });
+
+  test('the item being rejoined counts as stored', async () => {
+    const app = await startFakeCasting();
+    const item = createVideo('film');
+    await app.cast(item);
+    app.tv.setReceivers([]);
+    await app.restartApp();
+    expect(app.listStoredItems()).toEqual([item]);
+  });
+
   test('a TV that the viewer disconnected from is not rejoined', async () => {
     const app = await startFakeCasting();
     await app.cast(createVideo('film'));
@@ -171,6 +205,37 @@ describe('after a suspension', () => {
     expect(app.getSession().receiver).toBeNull();
     expect(app.getPoints()[0].positionSec).toBeCloseTo(240, 0);
     expect(app.getQueueTitles()).toEqual(['next']);
+  });
+
+  test('items that the TV had the time to finish leave Up Next', async () => {
+    const app = await startFakeCasting({canRunInBackground: false});
+    await app.castAll(createVideos(['a', 'b', 'c', 'd', 'e']));
+    app.tv.stop();
+    await suspendApp(app, 2500);
+    expect(app.getQueueTitles()).toEqual(['e']);
+  });
+
+  test('a wake-up with the screen off saves the position, without a notice', async () => {
+    const app = await startFakeCasting();
+    await app.cast(createVideo('film'));
+    jest.setSystemTime(Date.now() + 300_000);
+    app.tv.dropConnection();
+    await advanceSec(2);
+    expect(app.getPoints()[0].positionSec).toBeGreaterThan(300);
+    expect(app.shownNotices).toEqual([]);
+  });
+
+  test('Pause on the lock screen pauses the item that the TV has moved on to', async () => {
+    const app = await startFakeCasting();
+    await app.castAll(createVideos(['a', 'b']));
+    app.tv.disconnect();
+    await advanceSec(610);
+    app.platform.notifications.pressAction('pause');
+    await advanceSec(2);
+    expect(app.tv.getStatus()).toMatchObject({
+      state: 'paused',
+      media: {title: 'b'},
+    });
   });
 
   test('an overdue sleep timer fires', async () => {

@@ -30,6 +30,14 @@ const clearPlayback = state => ({
   ),
 });
 
+/** A pause is meant for whatever the TV plays, also an item that it has moved on to. */
+const keepHeldPause = state =>
+  state.phase === 'paused' &&
+  state.heldControls.includes('phase') && {
+    phase: 'paused',
+    heldControls: [...clearPlayback(state).heldControls, 'phase'],
+  };
+
 const finishPlayback = (state, nowMs) => ({
   ...anchorPosition(state, nowMs),
   loadRequestId: null,
@@ -180,6 +188,7 @@ export const TRANSITIONS = {
       ...clearPlayback(state),
       ...getLoadChanges(item, load),
       phase: 'loading',
+      ...keepHeldPause(state),
       item,
       selection: selection ?? DEFAULT_SELECTION,
       loadedSelection: selection ?? DEFAULT_SELECTION,

@@ -63,12 +63,14 @@ export const decodePlaylist = bytes => decodeText(bytes, {encoding: 'utf-8'});
  * @param {object} options
  * @param {import('../../platform/platformTypes.js').Platform} options.platform
  * @param {{uri: string, headers: Record<string, string>, isPrivate: boolean}} options.stream
+ * @param {string} [options.finalUrl] Where `stream.uri` redirected earlier; used once a single-use link is refused.
  * @param {boolean} [options.usesCookies]
  * @param {AbortSignal} [options.signal] Aborts downloads.
  */
 export function createOriginClient({
   platform,
   stream,
+  finalUrl = stream.uri,
   usesCookies = true,
   signal,
 }) {
@@ -79,13 +81,7 @@ export function createOriginClient({
       usesCookies ? platform.browserEngine.getCookies(url, profile) : '',
   });
 
-  /**
-   * @param {string} firstUrl
-   * @param {Record<string, string>} extraHeaders
-   * @param {(url: string, headers: Record<string, string>) => Promise<{status: number, headers: Record<string, string>}>} sendRequest
-   * @returns {Promise<OriginResponse>} With the other fields of the last `sendRequest` result.
-   */
-  async function open(firstUrl, extraHeaders, sendRequest) {
+  async function followRedirects(firstUrl, extraHeaders, sendRequest) {
     const redirectHeaders = [];
     let url = parseRequestUrl(firstUrl);
     while (redirectHeaders.length <= MAX_REDIRECT_COUNT) {
@@ -112,12 +108,30 @@ export function createOriginClient({
 
   /**
    * @param {string} url
+   * @param {Record<string, string>} extraHeaders
+   * @param {(url: string, headers: Record<string, string>) => Promise<{status: number, headers: Record<string, string>}>} sendRequest
+   * @returns {Promise<OriginResponse>} With the other fields of the last `sendRequest` result.
+   */
+  async function open(url, extraHeaders, sendRequest) {
+    try {
+      return await followRedirects(url, extraHeaders, sendRequest);
+    } catch (error) {
+      const hasFinalUrl = url === stream.uri && url !== finalUrl;
+      if (error.code !== 'linkExpired' || !hasFinalUrl) {
+        throw error;
+      }
+      return followRedirects(finalUrl, extraHeaders, sendRequest);
+    }
+  }
+
+  /**
+   * @param {string} url
    * @param {number} maxBytes
-   * @param {Record<string, string>} [extraHeaders]
+   * @param {{extraHeaders?: Record<string, string>, timeoutMs?: number}} [options]
    * @returns {Promise<OriginDownload>}
    */
-  function download(url, maxBytes, extraHeaders = {}) {
-    return runWithTimeout(signal, async requestSignal => {
+  function download(url, maxBytes, {extraHeaders = {}, timeoutMs} = {}) {
+    async function runDownload(requestSignal) {
       const {fetchResponse, ...response} = await open(
         url,
         extraHeaders,
@@ -127,8 +141,18 @@ export function createOriginClient({
         throwUnreachable,
       );
       return {...response, ...body};
-    });
+    }
+    return runWithTimeout(signal, runDownload, timeoutMs);
   }
+
+  /** Asks for the first `byteCount` bytes only. */
+  const downloadRange = (url, byteCount) =>
+    download(url, byteCount, {
+      extraHeaders: {
+        range: `bytes=0-${byteCount - 1}`,
+        'accept-encoding': 'identity',
+      },
+    });
 
   /**
    * @param {string} url
@@ -146,5 +170,5 @@ export function createOriginClient({
     return {text, url: response.url};
   }
 
-  return {open, download, downloadPlaylist};
+  return {open, download, downloadRange, downloadPlaylist};
 }

@@ -11,9 +11,14 @@ const DOWNLOAD_TIMEOUT_MS = 15_000;
  * @template Result
  * @param {AbortSignal | undefined} signal Ends it before the timeout.
  * @param {(requestSignal: AbortSignal) => Promise<Result>} runDownload
+ * @param {number} [timeoutMs]
  * @returns {Promise<Result>}
  */
-export function runWithTimeout(signal, runDownload) {
+export function runWithTimeout(
+  signal,
+  runDownload,
+  timeoutMs = DOWNLOAD_TIMEOUT_MS,
+) {
   const controller = new AbortController();
   let timer;
   let rejectAsTimedOut;
@@ -24,7 +29,7 @@ export function runWithTimeout(signal, runDownload) {
       rejectAsTimedOut();
       return;
     }
-    timer = setTimeout(rejectAsTimedOut, DOWNLOAD_TIMEOUT_MS);
+    timer = setTimeout(rejectAsTimedOut, timeoutMs);
     signal?.addEventListener('abort', rejectAsTimedOut);
     runDownload(controller.signal).then(resolve, reject);
   }).finally(() => {

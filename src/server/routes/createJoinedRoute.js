@@ -1,7 +1,11 @@
 import {DeliveryError} from '../DeliveryError.js';
 import {followLivePlaylist} from './followLivePlaylist.js';
 import {getMediaHeaders} from './mediaHeaders.js';
-import {openRemote, sendRemoteBody} from './remoteResource.js';
+import {
+  findRangeAfterPrefix,
+  openRemote,
+  sendRemoteBody,
+} from './remoteResource.js';
 
 const MAX_CONSECUTIVE_FAILURES = 3;
 
@@ -13,15 +17,20 @@ const MAX_CONSECUTIVE_FAILURES = 3;
  */
 export const isSelfContained = segment => !segment.keyUrl && !segment.initUrl;
 
-async function openSegment(exchange, origin, segment) {
+async function openSegment(exchange, {origin, hasPrefix}, segment) {
   if (!isSelfContained(segment)) {
     throw new DeliveryError('unsupportedHls', 'The segment is not clear TS');
   }
   const {offset, length} = segment.byteRange ?? {};
   const range = length ? `bytes=${offset}-${offset + length - 1}` : undefined;
-  const open = () => openRemote(exchange, origin, segment.url, range);
+  // An origin may ignore this range: a TS decoder then skips the prefix itself.
+  const prefixRange = hasPrefix
+    ? await findRangeAfterPrefix(origin, segment.url)
+    : undefined;
+  const open = () =>
+    openRemote(exchange, origin, segment.url, range ?? prefixRange);
   const response = await open().catch(open);
-  if (response.status !== (range ? 206 : 200)) {
+  if (range ? response.status !== 206 : response.status === 416) {
     throw new DeliveryError(
       'streamUnreachable',
       `The segment's status is ${response.status}`,
@@ -31,19 +40,19 @@ async function openSegment(exchange, origin, segment) {
 }
 
 /** A lost segment is skipped, since a TS decoder finds the next packet by itself. */
-async function sendSegments(exchange, origin, readNextSegment, sendHead) {
+async function sendSegments(exchange, source, readNextSegment, sendHead) {
   let lastError = null;
   let failureCount = 0;
   let isHeadSent = false;
   let segment = await readNextSegment();
   while (segment && !exchange.signal.aborted) {
     try {
-      const response = await openSegment(exchange, origin, segment);
+      const response = await openSegment(exchange, source, segment);
       if (!isHeadSent) {
         isHeadSent = true;
         await sendHead();
       }
-      await sendRemoteBody(exchange, origin, segment.url, response);
+      await sendRemoteBody(exchange, source.origin, segment.url, response);
       failureCount = 0;
     } catch (error) {
       lastError = error;
@@ -73,9 +82,16 @@ function createSegmentReader(segments) {
  * @param {import('./mediaHeaders.js').MediaDescription} options.media
  * @param {HlsSegment[]} options.segments What to send, unless `media.isLive`.
  * @param {() => Promise<import('../../formats/hlsMedia.js').HlsMediaPlaylist>} options.loadPlaylist
+ * @param {boolean} options.hasPrefix The segments start with the bytes of an image.
  * @returns {import('../createMediaServer.js').Route}
  */
-export function createJoinedRoute({origin, media, segments, loadPlaylist}) {
+export function createJoinedRoute({
+  origin,
+  media,
+  segments,
+  loadPlaylist,
+  hasPrefix,
+}) {
   async function serve(exchange) {
     const sendHead = () =>
       exchange.sendHead(200, {
@@ -91,7 +107,12 @@ export function createJoinedRoute({origin, media, segments, loadPlaylist}) {
       const readNextSegment = media.isLive
         ? followLivePlaylist(loadPlaylist, exchange.signal)
         : createSegmentReader(segments);
-      await sendSegments(exchange, origin, readNextSegment, sendHead);
+      await sendSegments(
+        exchange,
+        {origin, hasPrefix},
+        readNextSegment,
+        sendHead,
+      );
     }
   }
 

@@ -39,7 +39,7 @@ test("the load reports where the TV's clock starts", async () => {
   ).toMatchObject({
     mode: 'joined',
     positionOffsetSec: 32,
-    loadOptions: {startSec: 0, durationSec: 40, isByteSeekable: false},
+    loadOptions: {startSec: 0, durationSec: 8, isByteSeekable: false},
   });
 });
 

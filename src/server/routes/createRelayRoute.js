@@ -13,7 +13,14 @@ import {relayResource} from './remoteResource.js';
 export function createRelayRoute({origin, url, media}) {
   return {
     fileName: getMediaFileName(media),
-    serve: exchange =>
-      relayResource(exchange, origin, url, getMediaHeaders(media)),
+    serve(exchange) {
+      const {range} = exchange.headers;
+      // Players open with this range, which an origin without ranges may refuse.
+      const isRangeNeedless = range === 'bytes=0-' && !media.isByteSeekable;
+      return relayResource(exchange, origin, url, {
+        range: isRangeNeedless ? undefined : range,
+        extraHeaders: getMediaHeaders(media),
+      });
+    },
   };
 }

@@ -1,3 +1,5 @@
+import {hasStandardExtension} from '../../formats/hlsSegments.js';
+
 // A player still requests segments that have just left a live playlist.
 const RETAINED_COUNT = 128;
 // A master playlist, its media playlists, and the playlists that those report.
@@ -19,14 +21,20 @@ const EXTENSION = /^[^?#]*\/[^/?#]*(\.[a-z0-9]{1,6})(?:[?#]|$)/i;
  * a live stream runs in flat memory.
  *
  * @param {string} rootUrl
+ * @param {string} [segmentExtension] Replaces an extension that no HLS player knows.
  */
-export function createResourceTable(rootUrl) {
+export function createResourceTable(rootUrl, segmentExtension) {
   const resourcesByName = new Map();
   let nextId = 0;
 
+  const getFileExtension = url =>
+    segmentExtension && !hasStandardExtension(url)
+      ? segmentExtension
+      : (EXTENSION.exec(url)?.[1] ?? '');
+
   function addResource(url, isPlaylist, depth) {
     // Players choose a parser by the extension.
-    const extension = isPlaylist ? '.m3u8' : (EXTENSION.exec(url)?.[1] ?? '');
+    const extension = isPlaylist ? '.m3u8' : getFileExtension(url);
     const resource = {
       fileName: `${nextId}${extension}`,
       url,

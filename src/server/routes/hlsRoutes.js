@@ -1,7 +1,9 @@
 import {reduceHlsMaster} from '../../formats/hlsMaster.js';
+import {hasStandardExtension} from '../../formats/hlsSegments.js';
+import {removeDeadVariants} from '../origin/removeDeadVariants.js';
 import {resolvePlaylist} from '../origin/resolvePlaylist.js';
 import {createResourceTable} from './createResourceTable.js';
-import {relayResource} from './remoteResource.js';
+import {findRangeAfterPrefix, relayResource} from './remoteResource.js';
 
 const PLAYLIST_CONTENT_TYPE = 'application/vnd.apple.mpegurl';
 const DELIVERY_DIRECTIVE = /\b_HLS_(msn|part|skip)=\w+/g;
@@ -24,17 +26,29 @@ function addDeliveryDirectives(url, requestPath) {
 /**
  * Relays an HLS stream: its playlists, rewritten, and what they name.
  *
- * @param {HlsRouteOptions} options
+ * @param {HlsRouteOptions & {omitsDeadVariants?: boolean, disguise: {extension: string, hasPrefix: boolean} | null}} options
+ *   `disguise` has the true extension of segments that are passed off as other files.
  * @returns {import('../createMediaServer.js').Route}
  */
-export function createHlsRelayRoute({origin, url, selection}) {
-  const table = createResourceTable(url);
+export function createHlsRelayRoute({
+  origin,
+  url,
+  selection,
+  omitsDeadVariants,
+  disguise,
+}) {
+  const table = createResourceTable(url, disguise?.extension);
 
   async function servePlaylist(exchange, resource) {
     const playlist = await origin.downloadPlaylist(
       addDeliveryDirectives(resource.url, exchange.path),
     );
-    const reducedText = reduceHlsMaster(playlist.text, selection);
+    const reducedText = reduceHlsMaster(
+      omitsDeadVariants && resource === table.root
+        ? await removeDeadVariants(origin, playlist)
+        : playlist.text,
+      selection,
+    );
     const variables = new Map(resource.variables);
     const text = table.updatePlaylist(resource, addChild =>
       resolvePlaylist(
@@ -52,17 +66,24 @@ export function createHlsRelayRoute({origin, url, selection}) {
     await exchange.sendDocument(text, PLAYLIST_CONTENT_TYPE);
   }
 
-  const serveResource = (exchange, resource) =>
-    resource.children
-      ? servePlaylist(exchange, resource)
-      : relayResource(exchange, origin, resource.url);
+  async function serveFile(exchange, resource) {
+    const mayHavePrefix =
+      disguise?.hasPrefix && !hasStandardExtension(resource.url);
+    const range =
+      exchange.headers.range ??
+      (mayHavePrefix
+        ? await findRangeAfterPrefix(origin, resource.url)
+        : undefined);
+    await relayResource(exchange, origin, resource.url, {range});
+  }
 
   return {
     fileName: 'index.m3u8',
     serve: exchange => servePlaylist(exchange, table.root),
     findResource(fileName) {
       const resource = table.findResource(fileName);
-      return resource && (exchange => serveResource(exchange, resource));
+      const serve = resource?.children ? servePlaylist : serveFile;
+      return resource && (exchange => serve(exchange, resource));
     },
   };
 }

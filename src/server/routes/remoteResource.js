@@ -1,5 +1,7 @@
+import {findTsOffset} from '../../formats/hlsSegments.js';
 import {DeliveryError} from '../DeliveryError.js';
 
+const MAX_PREFIX_BYTES = 8192;
 const FORWARDED_HEADERS = [
   'Content-Type',
   'Content-Length',
@@ -43,6 +45,19 @@ export function openRemote(exchange, origin, url, range) {
 }
 
 /**
+ * @param {OriginClient} origin
+ * @param {string} url An MPEG-TS segment that may start with the bytes of an image.
+ * @returns {Promise<string | undefined>} The Range header that skips them.
+ */
+export async function findRangeAfterPrefix(origin, url) {
+  const sample = await origin
+    .downloadRange(url, MAX_PREFIX_BYTES)
+    .catch(() => null);
+  const offset = sample ? findTsOffset(sample.bytes, MAX_PREFIX_BYTES) : -1;
+  return offset > 0 ? `bytes=${offset}-` : undefined;
+}
+
+/**
  * Streams the open remote response. When the origin breaks off, as it does
  * during a long pause, the rest is requested by range.
  *
@@ -83,22 +98,22 @@ export async function sendRemoteBody(exchange, origin, url, response) {
  * @param {Exchange} exchange
  * @param {OriginClient} origin
  * @param {string} url
- * @param {Record<string, string>} [extraHeaders] Override the origin's.
+ * @param {object} options
+ * @param {string | undefined} options.range The Range header for the origin.
+ * @param {Record<string, string>} [options.extraHeaders] Override the origin's.
  */
-export async function relayResource(exchange, origin, url, extraHeaders = {}) {
-  const response = await openRemote(
-    exchange,
-    origin,
-    url,
-    exchange.headers.range,
-  );
-  const forwardedHeaders = FORWARDED_HEADERS.map(name => [
-    name,
-    response.headers[name.toLowerCase()],
-  ]).filter(([, value]) => value);
-  await exchange.sendHead(response.status, {
+export async function relayResource(exchange, origin, url, options) {
+  const response = await openRemote(exchange, origin, url, options.range);
+  // A client that asked for no range gets the range as the whole resource.
+  const isRangeHidden = response.status === 206 && !exchange.headers.range;
+  const forwardedHeaders = FORWARDED_HEADERS.filter(
+    name => !(isRangeHidden && name.includes('Range')),
+  )
+    .map(name => [name, response.headers[name.toLowerCase()]])
+    .filter(([, value]) => value);
+  await exchange.sendHead(isRangeHidden ? 200 : response.status, {
     ...Object.fromEntries(forwardedHeaders),
-    ...extraHeaders,
+    ...options.extraHeaders,
   });
   if (!exchange.isHead) {
     await sendRemoteBody(exchange, origin, url, response);

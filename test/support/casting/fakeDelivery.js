@@ -37,7 +37,7 @@ export function createFakeDelivery() {
         kind,
         title,
         isLive,
-        durationSec,
+        durationSec: durationSec && durationSec - positionOffsetSec,
         startSec: mode === 'joined' ? 0 : startSec,
       },
       qualities: hasVariants
