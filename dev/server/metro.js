@@ -24,7 +24,10 @@ export async function startMetro() {
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // Expo would take the HLS segments (*.ts) for TypeScript files.
         EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // By default Expo advertises itself over mDNS, even with --localhost.
+        EXPO_UNSTABLE_BONJOUR: '0',
       },
     },
   );
