@@ -26,8 +26,10 @@ export async function startMetro() {
         EXPO_NO_TELEMETRY: '1',
         // Expo would take the HLS segments (*.ts) for TypeScript files.
         EXPO_NO_TYPESCRIPT_SETUP: '1',
-        // By default Expo advertises itself over mDNS, even with --localhost.
+        // Even with --localhost, Expo would advertise itself over mDNS, look for
+        // a gateway over DHCP and download its DevTools shell.
         EXPO_UNSTABLE_BONJOUR: '0',
+        EXPO_UNSTABLE_HEADLESS: '1',
       },
     },
   );
