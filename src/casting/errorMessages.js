@@ -8,6 +8,7 @@ const FAILURE_MESSAGES = {
 
 const PLAYBACK_CAUSES = {
   linkExpired: 'The link has expired.',
+  notMedia: "The link doesn't lead to a video.",
   streamUnreachable: "The site isn't responding.",
   protected: "It's copy-protected.",
   unsupportedScheme: "TVs can't open this kind of link.",
@@ -35,8 +36,10 @@ const CONNECT_MESSAGES = {
  * @returns {import('./castingTypes.js').PlaybackError}
  */
 export function createPlaybackError(item, code) {
+  // Many sites answer an expired link with a web page.
+  const mayBeExpired = code === 'linkExpired' || code === 'notMedia';
   // Reopening uses a normal tab, which would put a private page in History.
-  const canReopen = code === 'linkExpired' && !item.isPrivate;
+  const canReopen = mayBeExpired && !item.isPrivate;
   return {
     message: FAILURE_MESSAGES[item.kind],
     detail: PLAYBACK_CAUSES[code] ?? null,

@@ -135,6 +135,16 @@ test('an expired link names its cause and its page', async () => {
   });
 });
 
+test('a link that now answers with a web page offers its own page', async () => {
+  await startConnected();
+  app.origin.addFile('a.mp4', '<!DOCTYPE html><title>Expired</title>');
+  await app.session.castItem(app.createWebItem('a.mp4'));
+  expect(app.getSession().error).toMatchObject({
+    detail: "The link doesn't lead to a video.",
+    reopenUrl: app.origin.pageUrl,
+  });
+});
+
 test('a subtitle offset shows the cue later on a paused TV', async () => {
   await startConnected();
   await app.session.castItem(createFilms('a')[0]);

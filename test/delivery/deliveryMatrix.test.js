@@ -1,5 +1,9 @@
 import {startTestReceiver} from '../support/castReceiver/startTestReceiver.js';
 import {createCastingFixture} from '../support/createCastingFixture.js';
+import {
+  createMediaPlaylist,
+  readFixture,
+} from '../support/server/setUpDelivery.js';
 import {waitUntil} from '../support/waitUntil.js';
 
 const FILES = {MP4: 'clip.mp4', WebM: 'clip.webm'};
@@ -83,6 +87,21 @@ test('a stream that becomes gated after its probe decodes on the retry', async (
   await castFrom('open', PATHS['TS HLS']);
   app.origin.setGate('referer');
   await app.session.castItem(app.createWebItem(PATHS['TS HLS']));
+  await waitForFrames();
+
+  expect(getState().isServedByPhone).toBe(true);
+});
+
+test('segments that start with a PNG header decode', async () => {
+  app = await createCastingFixture({tv});
+  const pngHeader = Buffer.alloc(70, '\x89PNG', 'latin1');
+  const segment = Buffer.concat([pngHeader, readFixture('hls-ts/low-0.ts')]);
+  const urls = ['0.png', '1.png'].map(name =>
+    app.origin.addFile(name, segment),
+  );
+  app.origin.addFile('disguised.m3u8', createMediaPlaylist(urls));
+  await app.connect();
+  await app.session.castItem(app.createWebItem('disguised.m3u8'));
   await waitForFrames();
 
   expect(getState().isServedByPhone).toBe(true);

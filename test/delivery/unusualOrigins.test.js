@@ -140,6 +140,20 @@ describe('a slow origin', () => {
   });
 });
 
+test('a slow playlist film is not mistaken for a live channel', async () => {
+  fixture.origin.addRoute('/film.m3u8', (_, response) =>
+    setTimeout(() => response.end(PLAYLIST), 50),
+  );
+  const {loadOptions} = await createDelivery({
+    ...fixture,
+    probeWaitMs: 1,
+  }).prepareLoad(
+    fixture.createWebItem('/film.m3u8', {source: 'playlist', isLive: true}),
+    {capabilities: CAST_TV},
+  );
+  expect(loadOptions.isLive).toBe(false);
+});
+
 describe('an endless MPEG-TS channel', () => {
   const addChannel = pathname =>
     fixture.origin.addRoute(pathname, (_, response) =>

@@ -97,8 +97,10 @@ export function createDelivery({
   async function probeOrGuess(item, {isRelayForced}) {
     const guess = guessFormat(item.uri, item.mimeType);
     const result = streamProbe.probeStream(item, {isRefresh: isRelayForced});
-    // The retry is the last attempt, so it does not rely on a guess.
-    const probe = await (guess.contentType && !isRelayForced
+    // The retry is the last attempt, and a playlist does not say what is live.
+    const canGuess =
+      guess.contentType && !isRelayForced && item.source !== 'playlist';
+    const probe = await (canGuess
       ? limitWait(result, item.uri, probeWaitMs)
       : result);
     return probe.format === 'unknown' && !probe.contentType

@@ -70,7 +70,7 @@
  * @property {() => void} release Expires this load's URLs.
  *
  * @typedef {'linkExpired' | 'streamUnreachable' | 'protected' | 'unsupportedScheme' | 'unsupportedFormat'
- *   | 'unsupportedHls' | 'fileMissing' | 'serverUnavailable'} DeliveryErrorCode
+ *   | 'unsupportedHls' | 'notMedia' | 'fileMissing' | 'serverUnavailable'} DeliveryErrorCode
  */
 
 export {};

@@ -27,13 +27,10 @@ function findRefusalCode(probe, {capabilities, isRelayForced, isOptional}) {
     capabilities.hls &&
     !isRelayForced &&
     ['open', 'unknown'].includes(probe.access);
-  if (
-    probe.format === 'notMedia' ||
-    (probe.format === 'dash' && !isDirectDash)
-  ) {
+  if (probe.format === 'dash' && !isDirectDash) {
     return 'unsupportedFormat';
   }
-  return null;
+  return probe.format === 'notMedia' ? 'notMedia' : null;
 }
 
 /**

@@ -41,7 +41,7 @@ test('a retry after a probe timeout is still relayed', () => {
 
 test.each([
   [{isProtected: true}, 'Cast', 'protected'],
-  [{format: 'notMedia'}, 'Cast', 'unsupportedFormat'],
+  [{format: 'notMedia'}, 'Cast', 'notMedia'],
   [{format: 'dash', access: 'open'}, 'DLNA', 'unsupportedFormat'],
   [{format: 'dash', access: 'gated'}, 'Cast', 'unsupportedFormat'],
   [{errorCode: 'linkExpired'}, 'a Cast retry', 'linkExpired'],

@@ -3,7 +3,7 @@ import {getActiveSource} from './subtitleSource.js';
 export const FILE_OPTION_ID = 'file';
 
 // Option ids hold indexes because a TV numbers its tracks anew with each load.
-export const toOptionId = (origin, key) => `${origin}:${key}`;
+const toOptionId = (origin, key) => `${origin}:${key}`;
 
 /** @returns {{origin: string, key: string}} */
 export function parseOptionId(optionId) {
