@@ -99,22 +99,36 @@ describe('the notification', () => {
 });
 
 describe("Android's background lock", () => {
-  test("is not held for direct items in the TV's own queue", async () => {
+  const NOT_RESUMABLE = {isPrivate: true};
+
+  test('is held while a resumable item plays', async () => {
+    const {wakeLocks} = await startPlaying();
+    expect(wakeLocks.isBackgroundLockHeld).toBe(true);
+  });
+
+  test('is released when a resumable item pauses', async () => {
     const {app, wakeLocks} = await startPlaying();
+    app.session.pause();
+    await waitForReplies();
+    expect(wakeLocks.isBackgroundLockHeld).toBe(false);
+  });
+
+  test("is not held for direct items in the TV's own queue", async () => {
+    const {app, wakeLocks} = await startPlaying(NOT_RESUMABLE);
     app.queue.addItems(createVideos(['next']));
     await waitForReplies();
     expect(wakeLocks.isBackgroundLockHeld).toBe(false);
   });
 
   test('is held while the phone serves the media, and no longer', async () => {
-    const {app, wakeLocks} = await startPlaying(RELAYED);
+    const {app, wakeLocks} = await startPlaying({...RELAYED, ...NOT_RESUMABLE});
     expect(wakeLocks.isBackgroundLockHeld).toBe(true);
     await app.finishItem();
     expect(wakeLocks.isBackgroundLockHeld).toBe(false);
   });
 
   test('is held when the phone has to load the next item', async () => {
-    const {app, wakeLocks} = await startPlaying();
+    const {app, wakeLocks} = await startPlaying(NOT_RESUMABLE);
     app.queue.addItems(createVideos(['next'], RELAYED));
     await waitForReplies();
     expect(wakeLocks.isBackgroundLockHeld).toBe(true);
@@ -124,14 +138,14 @@ describe("Android's background lock", () => {
     ['is longer than', createVideos(['b', 'c', 'd', 'e'])],
     ['has a relayed item after', [createVideo('b'), createVideo('c', RELAYED)]],
   ])("is held when Up Next %s the TV's own queue", async (_name, items) => {
-    const {app, wakeLocks} = await startPlaying();
+    const {app, wakeLocks} = await startPlaying(NOT_RESUMABLE);
     app.queue.addItems(items);
     await waitForReplies();
     expect(wakeLocks.isBackgroundLockHeld).toBe(true);
   });
 
   test('is held until the sleep timer has ended the session', async () => {
-    const {app, wakeLocks} = await startPlaying();
+    const {app, wakeLocks} = await startPlaying(NOT_RESUMABLE);
     app.sleepTimer.startCountdown(1);
     await advanceSec(63);
     expect(wakeLocks.isBackgroundLockHeld).toBe(true);

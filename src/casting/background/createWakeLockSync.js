@@ -1,13 +1,17 @@
 import {coalesceRuns} from '../coalesceRuns.js';
+import {isResumable} from '../resume/createResumePoints.js';
 import {
   hasSession,
   isActive,
   isServedByPhone,
 } from '../session/sessionState.js';
 
+const isAdvancing = state => isActive(state) && state.phase !== 'paused';
+
 /**
- * Keeps the phone awake only while the TV depends on it. A direct stream, and
- * what follows it in the TV's own queue, lets the phone sleep.
+ * Keeps the phone awake only while the TV, a timer or a resume point depends on
+ * it. A TV that is turned off reports no last position, so the phone has to
+ * follow a resumable item as it plays.
  */
 export function createWakeLockSync({
   machine,
@@ -29,9 +33,7 @@ export function createWakeLockSync({
       queue.isRepeatingItem() ||
       (autoAdvance.isEnabled() &&
         queue.getUpcomingItems().length > state.upcoming.length);
-    const willEnd =
-      isActive(state) && state.phase !== 'paused' && !state.isLive;
-    return hasUnsentItem && willEnd;
+    return hasUnsentItem && isAdvancing(state) && !state.isLive;
   }
 
   function isLockNeeded() {
@@ -46,6 +48,7 @@ export function createWakeLockSync({
       state.loadRequestId !== null ||
       sleepAt !== null ||
       sleepEndOfItem ||
+      (isAdvancing(state) && isResumable(state)) ||
       mustSendLaterItem(state)
     );
   }

@@ -19,7 +19,8 @@ const MIN_POSITION_SEC = 5;
 const FINISHED_REMAINDER_SEC = 30;
 const FINISHED_REMAINDER_RATIO = 0.05;
 
-const isResumable = ({item, hasStarted, isLive, durationSec}) =>
+/** @param {import('../session/sessionState.js').MachineState} state */
+export const isResumable = ({item, hasStarted, isLive, durationSec}) =>
   hasStarted &&
   !item.isPrivate &&
   !isLive &&
