@@ -8,8 +8,8 @@ import {MenuSheet} from '../modals/MenuSheet.jsx';
 import {radius, space} from '../theme/tokens.js';
 import {formatClock, formatDuration} from '../utils/formatText.js';
 import {Icon} from './Icon.jsx';
-import {IconButton} from './IconButton.jsx';
 import {PictureCard} from './PictureCard.jsx';
+import {PictureMenuButton} from './PictureMenuButton.jsx';
 import {ProgressBar} from './ProgressBar.jsx';
 import {SectionHeader} from './SectionHeader.jsx';
 
@@ -61,16 +61,7 @@ function ResumeCard({point}) {
           style={styles.progress}
         />
       </PictureCard>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`More options for ${title}`}
-        size={16}
-        color="onPicture"
-        background="pictureScrim"
-        diameter={28}
-        onPress={openMenu}
-        style={styles.menuButton}
-      />
+      <PictureMenuButton title={title} onPress={openMenu} />
     </View>
   );
 }
@@ -112,5 +103,4 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.pictureButton,
   },
   progress: {position: 'absolute', left: 0, right: 0, bottom: 0},
-  menuButton: {position: 'absolute', top: 0, right: 0},
 }));

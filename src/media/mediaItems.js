@@ -28,3 +28,20 @@ export function createAssetItem(asset) {
     album: asset.album ?? null,
   });
 }
+
+/**
+ * @param {import('./files/classifyFile.js').ClassifiedFile} file A video, photo or track.
+ * @returns {import('../casting/castItem.js').CastItem}
+ */
+export function createFileItem({kind, uri, name, mimeType}) {
+  const title = getAssetTitle({fileName: name});
+  return createCastItem({source: 'local', kind, uri, title, mimeType});
+}
+
+/**
+ * @param {import('../platform/platformTypes.js').PickedFile} file
+ * @returns {import('./mediaTypes.js').MediaAsset}
+ */
+export function createPhotoAsset({uri, name}) {
+  return {id: uri, kind: 'photo', uri, fileName: name, thumbnailUri: uri};
+}

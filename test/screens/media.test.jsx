@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {configure, fireEvent, screen} from '@testing-library/react-native';
 import {PAGE_SIZE} from '../../src/media/library/createPagedList.js';
 import {createAsset, readFixture} from '../support/createMediaTestApp.js';
 import {
@@ -79,6 +79,21 @@ test('an album is cast from its screen', async () => {
   expect((await waitUntil(tv.getMedia)).metadata.title).toBe('Embers');
 });
 
+test('the viewer does not claim that the TV shows an unreadable photo', async () => {
+  const {files, mediaLibrary} = await openMediaTab({
+    permission: 'granted',
+    tv: await startTv(),
+  });
+  mediaLibrary.setAssets([
+    await createAsset(files, 'photo', 'Bad.jpg', 'damaged'),
+  ]);
+  await connectTv();
+  await selectTab('Photos');
+  await pressButton('Open photo Bad');
+  await screen.findByText("This photo can't be shown on the TV");
+  expect(screen.queryByText(/^Showing on/)).toBeNull();
+});
+
 test('a shared video can be added to Up Next', async () => {
   const {platform, services} = await renderApp();
   const bytes = readFixture('three-seconds.mp4');
@@ -89,6 +104,35 @@ test('a shared video can be added to Up Next', async () => {
   expect(await waitUntil(() => store.getState().items[0])).toMatchObject({
     title: 'Clip #1',
   });
+});
+
+describe('a photo whose share started the app', () => {
+  // The sheet hides the tab bar, which `renderApp` waits for by name.
+  beforeEach(() => configure({defaultIncludeHiddenElements: true}));
+  afterEach(() => configure({defaultIncludeHiddenElements: false}));
+
+  test('can be added to Up Next', async () => {
+    await renderApp({
+      async preparePlatform({files, shareIntake}) {
+        const file = await files.createFile(
+          'Lake.jpg',
+          readFixture('poster.jpg'),
+        );
+        shareIntake.sendShare({text: null, files: [file]});
+      },
+    });
+    await pressButton('Add to Up Next');
+    await selectTab('Queue');
+    expect(await screen.findByText('Lake')).toBeOnTheScreen();
+  });
+});
+
+test('a share without a link that started the app says so', async () => {
+  await renderApp({
+    preparePlatform: ({shareIntake}) =>
+      shareIntake.sendShare({text: 'Hello', files: []}),
+  });
+  expect(await screen.findByText('No link found')).toBeOnTheScreen();
 });
 
 test('a shared M3U file offers to add the playlist', async () => {

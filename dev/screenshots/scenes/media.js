@@ -173,12 +173,32 @@ export const scenes = {
     await openMedia(page, 'granted');
   },
 
+  async 'queued-photos'({page, capture}) {
+    await shareFiles(
+      page,
+      [0, 1, 2, 3].map(index => [
+        `IMG_204${index}.jpg`,
+        `photo-${index}.jpg`,
+        3e6,
+      ]),
+    );
+    await capture('share-photos');
+    await pressButton(page, 'Add to Up Next');
+    await selectTab(page, 'Queue');
+  },
+
   async share({page, capture}) {
     await shareFiles(page, [['Lake weekend.mp4', 'track-0.mp3', 184e6]]);
     await capture('share-video');
     await pressButton(page, 'Close');
     await shareFiles(page, [['IMG_2041.jpg', 'photo-0.jpg', 3e6]]);
     await capture('share-photo');
+    await pressButton(page, 'Close');
+    await shareFiles(page, [
+      ['Home channels.m3u', 'channels.m3u', 2e4],
+      ['Radio.m3u', 'radio.m3u', 2e4],
+    ]);
+    await capture('share-playlists');
     await pressButton(page, 'Close');
     await shareFiles(page, [
       [`${LONG_TITLE}.mkv`, 'track-0.mp3', 2.4e9],

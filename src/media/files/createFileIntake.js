@@ -1,38 +1,25 @@
 import {createStore} from 'zustand/vanilla';
-import {createCastItem} from '../../casting/castItem.js';
 import {formatCount} from '../../utils/formatText.js';
-import {getAssetTitle} from '../mediaItems.js';
+import {createFileItem} from '../mediaItems.js';
 import {classifyFile} from './classifyFile.js';
 import {findSharedUrl} from './findSharedUrl.js';
+import {importItem} from './importItem.js';
 
 /**
  * @typedef {import('./classifyFile.js').ClassifiedFile} ClassifiedFile
  *
  * @typedef {object} FileOffer Files that wait for the user's choice.
- * @property {ClassifiedFile[]} playableFiles Videos and tracks.
- * @property {import('../mediaTypes.js').MediaAsset[]} photos
- * @property {ClassifiedFile | null} playlistFile
+ * @property {ClassifiedFile[]} mediaFiles Videos, photos and tracks.
+ * @property {ClassifiedFile[]} playlistFiles
  */
 
 const SUPPORTED_FILES_HINT =
   'Beamlet opens videos, photos, music and M3U playlists.';
+const IMPORT_FAILURE_HINT =
+  'The file may be damaged or deleted, or your phone may be out of space.';
 
-const createFileItem = (file, uri) =>
-  createCastItem({
-    source: 'local',
-    kind: file.kind,
-    uri,
-    title: getAssetTitle({fileName: file.name}),
-    mimeType: file.mimeType,
-  });
-
-const toPhotoAsset = ({uri, name}) => ({
-  id: uri,
-  kind: 'photo',
-  uri,
-  fileName: name,
-  thumbnailUri: uri,
-});
+const describeFiles = files =>
+  files.length === 1 ? `“${files[0].name}”` : formatCount(files.length, 'file');
 
 /**
  * Takes links and files from other apps and from the document picker.
@@ -56,18 +43,21 @@ export function createFileIntake({platform, casting, notices, openPage}) {
       files.filter(file => kinds.includes(file.kind));
     const unusableFiles = filterByKind(null);
     if (unusableFiles.length > 0) {
-      const subject =
-        unusableFiles.length === 1
-          ? `“${unusableFiles[0].name}”`
-          : formatCount(unusableFiles.length, 'file');
-      showError(`Can't open ${subject}`, SUPPORTED_FILES_HINT);
+      showError(
+        `Can't open ${describeFiles(unusableFiles)}`,
+        SUPPORTED_FILES_HINT,
+      );
     }
     if (unusableFiles.length < files.length) {
+      // Shares made while the app was closed arrive together.
+      const {mediaFiles = [], playlistFiles = []} =
+        store.getState().offer ?? {};
       store.setState({
         offer: {
-          playableFiles: filterByKind('video', 'audio'),
-          photos: filterByKind('photo').map(toPhotoAsset),
-          playlistFile: filterByKind('playlist')[0] ?? null,
+          mediaFiles: mediaFiles.concat(
+            filterByKind('video', 'photo', 'audio'),
+          ),
+          playlistFiles: playlistFiles.concat(filterByKind('playlist')),
         },
       });
     }
@@ -87,13 +77,26 @@ export function createFileIntake({platform, casting, notices, openPage}) {
     }
   }
 
-  /** @returns {Promise<(string | null)[]>} Null for a file that could not be copied. */
-  async function importFiles(files) {
-    const uris = [];
+  /** One file at a time, because a decoded photo takes tens of megabytes. */
+  async function createItems(files, createItem) {
+    const items = [];
+    const failedFiles = [];
     for (const file of files) {
-      uris.push(await platform.files.importFile(file).catch(() => null));
+      try {
+        items.push(await createItem(file));
+      } catch {
+        failedFiles.push(file);
+      }
     }
-    return uris;
+    return {items, failedFiles};
+  }
+
+  /** A photo's original may hold a location, so it is never cast. */
+  function importOrUseOriginal(file) {
+    const importedItem = importItem(platform, file);
+    return file.kind === 'photo'
+      ? importedItem
+      : importedItem.catch(() => createFileItem(file));
   }
 
   return {
@@ -116,36 +119,39 @@ export function createFileIntake({platform, casting, notices, openPage}) {
 
     /**
      * Imports `files`, so that they can be resumed after a restart, and starts
-     * casting. A file too large to import is cast from where it is.
+     * casting. A video or track too large to import is cast from where it is.
      *
      * @param {ClassifiedFile[]} files
      * @returns {Promise<void>} Resolves without waiting for the TV.
      */
     async castFiles(files) {
-      const uris = await importFiles(files);
-      const items = files.map((file, index) =>
-        createFileItem(file, uris[index] ?? file.uri),
+      const {items, failedFiles} = await createItems(
+        files,
+        importOrUseOriginal,
       );
       if (items.length === 1) {
         casting.session.castItem(items[0]);
-      } else {
+      } else if (items.length > 1) {
         casting.session.castItems(items, 0);
+      }
+      if (failedFiles.length > 0) {
+        showError(
+          `Couldn't cast ${describeFiles(failedFiles)}`,
+          IMPORT_FAILURE_HINT,
+        );
       }
     },
 
     /** @param {ClassifiedFile[]} files */
     async queueFiles(files) {
-      const uris = await importFiles(files);
-      const items = files
-        .map((file, index) => uris[index] && createFileItem(file, uris[index]))
-        .filter(Boolean);
-      if (items.length > 0) {
-        casting.queue.addItems(items);
-      }
-      if (items.length < files.length) {
+      const {items, failedFiles} = await createItems(files, file =>
+        importItem(platform, file),
+      );
+      casting.queue.addItems(items);
+      if (failedFiles.length > 0) {
         showError(
-          `Couldn't add ${formatCount(files.length - items.length, 'file')} to Up Next`,
-          'Check the free space on your phone, then try again.',
+          `Couldn't add ${describeFiles(failedFiles)} to Up Next`,
+          IMPORT_FAILURE_HINT,
         );
       }
     },

@@ -1,11 +1,15 @@
+import sharp from 'sharp';
 import {startTestReceiver} from '../../../test/support/castReceiver/startTestReceiver.js';
 import {
   createMediaTestApp,
+  drawQuadrants,
   readFixture,
+  readQuadrants,
 } from '../../../test/support/createMediaTestApp.js';
 import {waitUntil} from '../../../test/support/waitUntil.js';
 
 const LINK = 'https://films.example/1';
+const COLORS = ['red', 'lime', 'blue', 'yellow'];
 
 let tv;
 let app;
@@ -38,7 +42,7 @@ async function shareVideos(names, fixtureName = 'three-seconds.mp4') {
     ),
   );
   sendShare(null, files);
-  return getOffer().playableFiles;
+  return getOffer().mediaFiles;
 }
 
 describe('a share', () => {
@@ -57,7 +61,7 @@ describe('a share', () => {
   test('of a file that started the app is offered', async () => {
     const share = {text: null, files: [describeFile('a.mp4')]};
     app = await app.restart(platform => platform.shareIntake.sendShare(share));
-    expect(getOffer().playableFiles).toMatchObject([{name: 'a.mp4'}]);
+    expect(getOffer().mediaFiles).toMatchObject([{name: 'a.mp4'}]);
   });
 
   test('with a link and its preview picture opens the link', () => {
@@ -73,10 +77,25 @@ describe('a share', () => {
   test('of several files offers them by kind', () => {
     sendShare(null, ['a.mp4', 'b.jpg', 'c.mp3', 'd.m3u'].map(describeFile));
     expect(getOffer()).toMatchObject({
-      playableFiles: [{name: 'a.mp4'}, {name: 'c.mp3'}],
-      photos: [{fileName: 'b.jpg'}],
-      playlistFile: {name: 'd.m3u'},
+      mediaFiles: [{kind: 'video'}, {kind: 'photo'}, {kind: 'audio'}],
+      playlistFiles: [{name: 'd.m3u'}],
     });
+  });
+
+  test('of several playlists offers each', () => {
+    sendShare(null, ['a.m3u', 'b.m3u8'].map(describeFile));
+    expect(getOffer().playlistFiles).toHaveLength(2);
+  });
+
+  test('joins an earlier one that has not been shown yet', async () => {
+    app = await app.restart(({shareIntake}) => {
+      shareIntake.sendShare({text: null, files: [describeFile('a.mp4')]});
+      shareIntake.sendShare({text: null, files: [describeFile('b.mp4')]});
+    });
+    expect(getOffer().mediaFiles).toMatchObject([
+      {name: 'a.mp4'},
+      {name: 'b.mp4'},
+    ]);
   });
 
   test('of an unusable file names it', () => {
@@ -112,7 +131,7 @@ test('a file that cannot be imported is reported and the others are queued', asy
     {title: 'Kept'},
   ]);
   expect(app.shownNotices.at(-1).message).toBe(
-    "Couldn't add 1 file to Up Next",
+    "Couldn't add “Gone.mp4” to Up Next",
   );
 });
 
@@ -123,6 +142,53 @@ test('a file is cast from where it is when the disk is full', async () => {
   expect(app.casting.session.store.getState().pendingItem.uri).toBe(
     files[0].uri,
   );
+});
+
+describe('a shared photo', () => {
+  async function sharePhoto(bytes) {
+    sendShare(null, [await app.platform.files.createFile('Lake.tiff', bytes)]);
+    return getOffer().mediaFiles;
+  }
+
+  async function playQueuedPhoto(image) {
+    const files = await sharePhoto(await image.toBuffer());
+    await app.media.fileIntake.queueFiles(files);
+    await app.platform.files.deleteFile(files[0].uri);
+    app = await app.restart();
+    await app.connectTv();
+    await app.casting.session.playNext();
+    return tv.getRequests('image').at(-1).body;
+  }
+
+  test('plays from Up Next at TV size after a restart', async () => {
+    const body = await playQueuedPhoto(drawQuadrants(COLORS).tiff());
+    expect(await readQuadrants(body)).toEqual({
+      width: 1440,
+      height: 1080,
+      colors: COLORS,
+    });
+  });
+
+  test('is queued without its location', async () => {
+    const location = {GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1'};
+    const body = await playQueuedPhoto(
+      drawQuadrants(COLORS).withExif({IFD3: location}),
+    );
+    expect((await sharp(body).metadata()).exif).toBeUndefined();
+  });
+
+  test('leaves no rendered file once it is queued', async () => {
+    const {files, imageRenderer} = app.platform;
+    const bytes = await drawQuadrants(COLORS).toBuffer();
+    await app.media.fileIntake.queueFiles(await sharePhoto(bytes));
+    expect(await files.getInfo(imageRenderer.renders[0].uri)).toBeNull();
+  });
+
+  test('that cannot be decoded is reported instead of cast', async () => {
+    await app.media.fileIntake.castFiles(await sharePhoto('damaged'));
+    expect(app.casting.session.store.getState().pendingItem).toBeNull();
+    expect(app.shownNotices.at(-1).message).toBe("Couldn't cast “Lake.tiff”");
+  });
 });
 
 describe('at the next start, an imported file', () => {

@@ -14,14 +14,7 @@ export async function deleteUnusedImports({files, storage, casting}) {
   if (importedUris.length === 0 || unreadableNames.length > 0) {
     return;
   }
-  // The item of a session that is being rejoined is not in any store yet.
-  const lastSession = await storage.readRecord('castSession');
-  const usedItems = [
-    lastSession?.item,
-    ...casting.queue.listAllItems(),
-    ...casting.resumePoints.store.getState().points.map(point => point.item),
-  ];
-  const usedUris = new Set(usedItems.map(item => item?.uri));
+  const usedUris = new Set(casting.listStoredItems().map(item => item.uri));
   const unusedUris = importedUris.filter(uri => !usedUris.has(uri));
   await Promise.all(unusedUris.map(uri => files.deleteFile(uri)));
 }

@@ -2,13 +2,12 @@ import {createStore} from 'zustand/vanilla';
 import {clamp} from '../../utils/clamp.js';
 import {appendNewItems} from '../library/createPagedList.js';
 import {createPhotoCaster} from './createPhotoCaster.js';
-import {FULL_REGION} from './photoGeometry.js';
+import {FULL_REGION, WHOLE_PHOTO} from './photoGeometry.js';
 
 export const MIN_SLIDESHOW_SEC = 3;
 export const MAX_SLIDESHOW_SEC = 30;
 
 const LOAD_AHEAD_PHOTO_COUNT = 10;
-const WHOLE_PHOTO = {quarterTurns: 0, region: FULL_REGION};
 const ACTIVE_STATES = ['loading', 'playing', 'paused', 'buffering'];
 
 /**
@@ -16,7 +15,7 @@ const ACTIVE_STATES = ['loading', 'playing', 'paused', 'buffering'];
  *
  * @param {import('../../casting/castingTypes.js').SessionState} sessionState
  */
-export function canTvFollow({receiver, item, pendingItem, state}) {
+function canTvFollow({receiver, item, pendingItem, state}) {
   const isBusy =
     (item !== null && item.kind !== 'photo' && ACTIVE_STATES.includes(state)) ||
     (pendingItem !== null && pendingItem.kind !== 'photo');
@@ -41,6 +40,8 @@ export function createPhotoViewer({platform, session, settings, notices}) {
     ...WHOLE_PHOTO,
     isOpen: false,
     isSlideshowRunning: false,
+    /** True while the latest change is being rendered and sent to the TV. */
+    isSending: false,
   }));
   let sourceList = null;
   let slideshowTimer = null;
@@ -80,10 +81,12 @@ export function createPhotoViewer({platform, session, settings, notices}) {
     clearTimeout(slideshowTimer);
     store.setState(changes);
     if (store.getState().isOpen && shouldCast()) {
+      store.setState({isSending: true});
       await castCurrentSlide();
     }
     if (ownUpdateId === updateId) {
       isCastRequested = false;
+      store.setState({isSending: false});
       restartSlideshowTimer();
     }
   }
@@ -139,7 +142,11 @@ export function createPhotoViewer({platform, session, settings, notices}) {
      */
     openPhotos(photos, index, list = null) {
       sourceList = list;
-      return showPhoto(index, {photos, isOpen: true});
+      return showPhoto(index, {
+        photos,
+        isOpen: true,
+        isSlideshowRunning: false,
+      });
     },
     /** The TV keeps showing the last photo. */
     closeViewer,

@@ -195,6 +195,13 @@ describe('the slideshow', () => {
     expect(castUris).toEqual(['photo0 0° 1', 'photo2 0° 1']);
   });
 
+  test('stops when other photos are opened', () => {
+    const {viewer} = setUpViewer();
+    viewer.setSlideshowRunning(true);
+    viewer.openPhotos(createPhotos(1), 0);
+    expect(viewer.store.getState().isSlideshowRunning).toBe(false);
+  });
+
   test('stops when the viewer is closed', async () => {
     const {viewer} = setUpViewer();
     viewer.setSlideshowRunning(true);

@@ -12,6 +12,9 @@ export const JPEG_QUALITY = 0.9;
 /** @type {Rect} */
 export const FULL_REGION = {x: 0, y: 0, width: 1, height: 1};
 
+/** @type {PhotoView} */
+export const WHOLE_PHOTO = {quarterTurns: 0, region: FULL_REGION};
+
 /**
  * @param {Size} size
  * @param {number} quarterTurns

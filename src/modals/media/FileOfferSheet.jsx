@@ -5,7 +5,6 @@ import {Artwork} from '../../components/Artwork.jsx';
 import {Button} from '../../components/Button.jsx';
 import {ListRow} from '../../components/ListRow.jsx';
 import {Sheet} from '../../components/Sheet.jsx';
-import {useServices} from '../../context/ServicesContext.js';
 import {getAssetTitle} from '../../media/mediaItems.js';
 import {radius, space} from '../../theme/tokens.js';
 import {formatCount, joinDetails} from '../../utils/formatText.js';
@@ -14,6 +13,7 @@ const MAX_LISTED_FILES = 4;
 const MAX_PREVIEW_PHOTOS = 3;
 const WORDING_BY_KIND = {
   video: {icon: 'film-outline', label: 'Video', noun: 'video'},
+  photo: {icon: 'image-outline', label: 'Photo', noun: 'photo'},
   audio: {icon: 'musical-notes', label: 'Music', noun: 'track'},
 };
 
@@ -23,15 +23,14 @@ function formatFileSize(byteCount) {
     : `${Math.max(byteCount / 1e6, 0.1).toFixed(byteCount < 1e7 ? 1 : 0)} MB`;
 }
 
-function describeOffer({playableFiles, photos, playlistFile}) {
+function describeOffer({mediaFiles, playlistFiles}) {
   const counts = Object.entries(WORDING_BY_KIND).map(([kind, {noun}]) => {
-    const fileCount = playableFiles.filter(file => file.kind === kind).length;
+    const fileCount = mediaFiles.filter(file => file.kind === kind).length;
     return fileCount > 0 && formatCount(fileCount, noun);
   });
   return joinDetails(
     ...counts,
-    photos.length > 0 && formatCount(photos.length, 'photo'),
-    playlistFile && '1 playlist',
+    playlistFiles.length > 0 && formatCount(playlistFiles.length, 'playlist'),
   );
 }
 
@@ -50,6 +49,7 @@ function FileRows({files}) {
           lineCount={2}
           leading={
             <Artwork
+              uri={file.kind === 'photo' ? file.uri : null}
               title={file.name}
               icon={WORDING_BY_KIND[file.kind].icon}
               style={styles.fileIcon}
@@ -66,44 +66,16 @@ function FileRows({files}) {
   );
 }
 
-function PlayableActions({files, onDone}) {
-  const {fileIntake} = useServices().media;
-  const [runningAction, setRunningAction] = useState(null);
-
-  const getActionProps = actionName => ({
-    isBusy: runningAction === actionName,
-    disabled: runningAction !== null && runningAction !== actionName,
-    async onPress() {
-      setRunningAction(actionName);
-      await fileIntake[actionName](files);
-      onDone();
-    },
-    style: styles.action,
-  });
-
-  return (
-    <View style={styles.actions}>
-      <Button label="Cast" icon="cast" {...getActionProps('castFiles')} />
-      <Button
-        label="Add to Up Next"
-        icon="playlist-add"
-        variant="secondary"
-        {...getActionProps('queueFiles')}
-      />
-    </View>
-  );
-}
-
-function PhotoPreviews({photos}) {
-  const height = photos.length === 1 ? 200 : 114;
+function PhotoPreviews({files}) {
+  const height = files.length === 1 ? 200 : 114;
   return (
     <View style={styles.previews}>
-      {photos.slice(0, MAX_PREVIEW_PHOTOS).map(photo => (
+      {files.slice(0, MAX_PREVIEW_PHOTOS).map(file => (
         <Artwork
-          key={photo.id}
-          uri={photo.thumbnailUri}
-          title={photo.fileName}
-          icon="image-outline"
+          key={file.uri}
+          uri={file.uri}
+          title={file.name}
+          icon={WORDING_BY_KIND.photo.icon}
           style={[styles.preview, {height}]}
         />
       ))}
@@ -111,48 +83,71 @@ function PhotoPreviews({photos}) {
   );
 }
 
+function MediaActions({onCast, onQueue, onDone}) {
+  const [runningAction, setRunningAction] = useState(null);
+
+  const getActionProps = (actionName, runAction) => ({
+    isBusy: runningAction === actionName,
+    disabled: runningAction !== null && runningAction !== actionName,
+    async onPress() {
+      setRunningAction(actionName);
+      await runAction();
+      onDone();
+    },
+    style: styles.action,
+  });
+
+  return (
+    <View style={styles.actions}>
+      <Button label="Cast" icon="cast" {...getActionProps('cast', onCast)} />
+      <Button
+        label="Add to Up Next"
+        icon="playlist-add"
+        variant="secondary"
+        {...getActionProps('queue', onQueue)}
+      />
+    </View>
+  );
+}
+
 /**
- * What to do with files that were shared or opened.
+ * What to do with files that were shared or opened. It stays open below the
+ * sheet that adds a playlist, so that the other files are not lost.
  *
  * @param {object} props
  * @param {import('../../media/files/createFileIntake.js').FileOffer} props.offer
- * @param {() => void} props.onCastPhotos
- * @param {() => void} props.onAddPlaylist
+ * @param {() => Promise<void>} props.onCast
+ * @param {() => Promise<void>} props.onQueue
+ * @param {(file: import('../../platform/platformTypes.js').PickedFile) => void} props.onAddPlaylist
  */
-export function FileOfferSheet({offer, onCastPhotos, onAddPlaylist, close}) {
-  const {playableFiles, photos, playlistFile} = offer;
-  const hasPlayableFiles = playableFiles.length > 0;
-  const closeThenCall = callback => () => {
-    close();
-    callback();
-  };
+export function FileOfferSheet({offer, onCast, onQueue, onAddPlaylist, close}) {
+  const {mediaFiles, playlistFiles} = offer;
+  const hasMedia = mediaFiles.length > 0;
+  const hasOnlyPhotos = mediaFiles.every(file => file.kind === 'photo');
   return (
-    <Sheet title="Send to your TV" subtitle={describeOffer(offer)}>
-      <FileRows files={playableFiles} />
-      {hasPlayableFiles && (
-        <PlayableActions files={playableFiles} onDone={close} />
-      )}
-      {photos.length > 0 && (
-        <View style={[styles.group, hasPlayableFiles && styles.laterGroup]}>
-          <PhotoPreviews photos={photos} />
-          <Button
-            label={photos.length === 1 ? 'Cast photo' : 'Cast photos'}
-            icon="cast"
-            variant={hasPlayableFiles ? 'secondary' : 'primary'}
-            onPress={closeThenCall(onCastPhotos)}
-          />
+    <Sheet
+      title={hasMedia ? 'Send to your TV' : 'Add playlists'}
+      subtitle={describeOffer(offer)}>
+      {hasMedia && (
+        <View style={playlistFiles.length > 0 && styles.abovePlaylists}>
+          {hasOnlyPhotos ? (
+            <PhotoPreviews files={mediaFiles} />
+          ) : (
+            <FileRows files={mediaFiles} />
+          )}
+          <MediaActions onCast={onCast} onQueue={onQueue} onDone={close} />
         </View>
       )}
-      {playlistFile && (
+      {playlistFiles.map(file => (
         <ListRow
+          key={file.uri}
           icon="tv-outline"
           title="Add playlist"
-          subtitle={playlistFile.name}
+          subtitle={file.name}
           trailingIcon="chevron-forward"
-          onPress={closeThenCall(onAddPlaylist)}
-          style={styles.laterGroup}
+          onPress={() => onAddPlaylist(file)}
         />
-      )}
+      ))}
     </Sheet>
   );
 }
@@ -168,8 +163,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
   },
   action: {flexGrow: 1},
-  group: {gap: space.lg, paddingHorizontal: space.gutter},
-  laterGroup: {marginTop: space.lg},
-  previews: {flexDirection: 'row', gap: space.sm},
+  abovePlaylists: {marginBottom: space.lg},
+  previews: {
+    flexDirection: 'row',
+    gap: space.sm,
+    marginBottom: space.xs,
+    paddingHorizontal: space.gutter,
+  },
   preview: {flex: 1},
 });

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useStore} from 'zustand';
 import {useServices} from '../../context/ServicesContext.js';
 import {useSheets} from '../../context/SheetContext.jsx';
+import {createPhotoAsset} from '../../media/mediaItems.js';
 import {AddPlaylistSheet} from '../playlists/AddPlaylistSheet.jsx';
 import {FileOfferSheet} from './FileOfferSheet.jsx';
 
@@ -18,22 +19,28 @@ export function ShareIntakeHost() {
       return;
     }
     fileIntake.dismissOffer();
+    const {mediaFiles, playlistFiles} = offer;
 
-    function addPlaylist() {
-      openSheet(AddPlaylistSheet, {file: offer.playlistFile});
+    function addPlaylist(file) {
+      openSheet(AddPlaylistSheet, {file});
     }
-    function castPhotos() {
-      photoViewer.openPhotos(offer.photos, 0);
-      photoViewer.castPhoto();
-      navigation.navigate('PhotoViewer');
+    async function castMediaFiles() {
+      if (mediaFiles.every(file => file.kind === 'photo')) {
+        photoViewer.openPhotos(mediaFiles.map(createPhotoAsset), 0);
+        photoViewer.castPhoto();
+        navigation.navigate('PhotoViewer', undefined, {pop: true});
+      } else {
+        await fileIntake.castFiles(mediaFiles);
+      }
     }
 
-    if (offer.playableFiles.length + offer.photos.length === 0) {
-      addPlaylist();
+    if (mediaFiles.length === 0 && playlistFiles.length === 1) {
+      addPlaylist(playlistFiles[0]);
     } else {
       openSheet(FileOfferSheet, {
         offer,
-        onCastPhotos: castPhotos,
+        onCast: castMediaFiles,
+        onQueue: () => fileIntake.queueFiles(mediaFiles),
         onAddPlaylist: addPlaylist,
       });
     }

@@ -65,7 +65,7 @@ export function PhotosSection() {
           action={{
             label: 'Slideshow',
             icon: 'play',
-            disabled: photos.length === 0,
+            disabled: photos.length < 2,
             onPress: startSlideshow,
           }}
         />

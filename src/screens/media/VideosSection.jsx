@@ -2,8 +2,8 @@ import {StyleSheet, View} from 'react-native';
 import {Badge} from '../../components/Badge.jsx';
 import {ContinueWatching} from '../../components/ContinueWatching.jsx';
 import {Icon} from '../../components/Icon.jsx';
-import {IconButton} from '../../components/IconButton.jsx';
 import {PictureCard} from '../../components/PictureCard.jsx';
+import {PictureMenuButton} from '../../components/PictureMenuButton.jsx';
 import {SectionHeader} from '../../components/SectionHeader.jsx';
 import {useServices} from '../../context/ServicesContext.js';
 import {createAssetItem, getAssetTitle} from '../../media/mediaItems.js';
@@ -44,16 +44,7 @@ function VideoCard({video}) {
           <Badge label={formatClock(video.durationSec)} style={styles.badge} />
         )}
       </PictureCard>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={`More options for ${title}`}
-        size={14}
-        color="onPicture"
-        background="pictureScrim"
-        diameter={24}
-        onPress={openMenu}
-        style={styles.menuButton}
-      />
+      <PictureMenuButton title={title} onPress={openMenu} />
     </View>
   );
 }
@@ -75,5 +66,4 @@ export function VideosSection() {
 const styles = StyleSheet.create({
   title: {marginBottom: -GRID.gap / 2},
   badge: {position: 'absolute', top: 13, left: 10},
-  menuButton: {position: 'absolute', top: 0, right: 0},
 });

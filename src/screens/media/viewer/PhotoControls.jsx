@@ -7,18 +7,15 @@ import {IconButton} from '../../../components/IconButton.jsx';
 import {Touchable} from '../../../components/Touchable.jsx';
 import {useServices} from '../../../context/ServicesContext.js';
 import {useSheets} from '../../../context/SheetContext.jsx';
-import {canTvFollow} from '../../../media/photos/createPhotoViewer.js';
 import {SlideshowSheet} from '../../../modals/media/SlideshowSheet.jsx';
 import {MAX_BAR_FONT_SCALE, space} from '../../../theme/tokens.js';
+import {useIsOnTv} from '../useIsOnTv.js';
 
-function TvStatus() {
+function TvStatus({photo, isSending}) {
   const {casting, media} = useServices();
-  const tvName = useStore(casting.session.store, state =>
-    canTvFollow(state) && state.state !== 'error'
-      ? state.receiver.friendlyName
-      : null,
-  );
-  if (tvName === null) {
+  const {receiver, state} = useStore(casting.session.store);
+  const isOnTv = useIsOnTv(photo) && state !== 'error';
+  if (receiver === null || !(isOnTv || isSending)) {
     return (
       <Button
         label="Show on TV"
@@ -36,7 +33,7 @@ function TvStatus() {
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.statusText}>
-        Showing on {tvName}
+        Showing on {receiver.friendlyName}
       </AppText>
     </View>
   );
@@ -62,12 +59,14 @@ export function PhotoControls() {
   const {media, settings} = useServices();
   const {photoViewer} = media;
   const {openSheet} = useSheets();
-  const {photos, index, isSlideshowRunning} = useStore(photoViewer.store);
+  const {photos, index, isSlideshowRunning, isSending} = useStore(
+    photoViewer.store,
+  );
   const slideshowSec = useStore(settings.store, state => state.slideshowSec);
   const hasOnePhoto = photos.length === 1;
   return (
     <View style={styles.controls}>
-      <TvStatus />
+      <TvStatus photo={photos[index]} isSending={isSending} />
       <View style={styles.row}>
         <IconButton
           icon="chevron-back"

@@ -14,6 +14,18 @@ import {space} from '../../../theme/tokens.js';
 import {NO_ZOOM, PHOTO_ANIMATION} from './usePhotoGestures.js';
 
 const PAGE_GAP = space.lg;
+const DETAIL_SCALE = 2.5;
+
+/**
+ * expo-image decodes a photo at its layout size, so a magnified photo is laid
+ * out larger and scaled back. Without downscaling, a 50 MP photo would exceed
+ * the largest bitmap that Android draws.
+ */
+const getImageLayout = ({width, height}, layoutScale) => ({
+  width: width * layoutScale,
+  height: height * layoutScale,
+  transform: [{scale: 1 / layoutScale}],
+});
 
 /** Turns clockwise, also from 270° to 0°, and refits the photo as it turns. */
 function useTurnStyle({quarterTurns, fitScale, isAnimated}) {
@@ -48,6 +60,7 @@ export function PhotoPage({
 }) {
   const {colors} = useTheme();
   const [status, setStatus] = useState('loading');
+  const isMagnified = isZoomed || quarterTurns % 2 === 1;
   const turnedViewportSize = turnSize(viewportSize, quarterTurns);
   const turnStyle = useTurnStyle({
     quarterTurns,
@@ -85,10 +98,12 @@ export function PhotoPage({
             source={{uri: photo.uri}}
             contentFit="contain"
             cachePolicy="memory"
-            allowDownscaling={!isZoomed && quarterTurns % 2 === 0}
             onLoad={handleLoad}
             onError={() => setStatus('failed')}
-            style={styles.image}
+            style={[
+              styles.image,
+              getImageLayout(viewportSize, isMagnified ? DETAIL_SCALE : 1),
+            ]}
           />
         </Animated.View>
       )}
@@ -98,5 +113,5 @@ export function PhotoPage({
 
 const styles = StyleSheet.create({
   page: {position: 'absolute', inset: 0, justifyContent: 'center'},
-  image: {flex: 1, pointerEvents: 'none'},
+  image: {alignSelf: 'center', pointerEvents: 'none'},
 });
