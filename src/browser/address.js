@@ -1,5 +1,5 @@
 import {SEARCH_ENGINES} from '../settings/searchEngines.js';
-import {parseHttpUrl} from '../utils/urls.js';
+import {toAsciiUrl} from './internationalHosts.js';
 
 const HTTP_SCHEME = /^https?:\/\//i;
 const AUTHORITY = /^(\[[\da-f:]+\]|[^\s:/?#@]+)(:\d+)?(?:[/?#]|$)/i;
@@ -30,7 +30,7 @@ function addScheme(text) {
  */
 export function parseAddress(text) {
   const url = addScheme(text.trim());
-  return (url && parseHttpUrl(url)?.href) ?? null;
+  return url && toAsciiUrl(url);
 }
 
 /**

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import {URL as PhoneUrl} from 'whatwg-url-minimum';
+import {createTestBrowser} from '../../test/support/createTestBrowser.js';
 import {createSearchUrl, parseAddress} from './address.js';
 
 test.each([
@@ -33,6 +35,34 @@ test.each([
   'https://',
 ])('treats %j as search text', text => {
   expect(parseAddress(text)).toBeNull();
+});
+
+describe("with Expo's URL class, which leaves a host in Unicode", () => {
+  const NodeUrl = URL;
+  beforeEach(() => {
+    globalThis.URL = PhoneUrl;
+  });
+  afterEach(() => {
+    globalThis.URL = NodeUrl;
+  });
+
+  test.each([
+    'https://münchen.example/ä?x=ü',
+    'https://MÜNCHEN.example:8443/',
+    'https://mu\u0308nchen.example/',
+    'https://例え。テスト/',
+    'https://ｆｉｌｍｓ.example/',
+  ])('%s parses to the URL that a web view reports', text => {
+    expect(parseAddress(text)).toBe(new NodeUrl(text).href);
+  });
+
+  test('a shared link opens at its Punycode host', async () => {
+    const app = await createTestBrowser();
+
+    await app.browser.openPage('https://münchen.example/');
+
+    expect(app.getTabUrls()).toContain('https://xn--mnchen-3ya.example/');
+  });
 });
 
 test('searches with the chosen engine', () => {

@@ -3,6 +3,7 @@ import {BLOCKED_HOSTS} from './blocking/blocklist.js';
 import {createBookmarks} from './createBookmarks.js';
 import {createHistory} from './history/createHistory.js';
 import {createVisitRecorder} from './history/createVisitRecorder.js';
+import {toAsciiUrl} from './internationalHosts.js';
 import {createPauseMediaScript} from './pageScripts.js';
 import {createFindInPage} from './pages/createFindInPage.js';
 import {createNavigation} from './pages/createNavigation.js';
@@ -51,7 +52,7 @@ export function createBrowserServices(dependencies) {
 
   /** Opens `url` in a new tab and asks the interface to show it. */
   async function openPage(url, {isPrivate = false} = {}) {
-    if (await openTab({url, isPrivate})) {
+    if (await openTab({url: toAsciiUrl(url) ?? url, isPrivate})) {
       pageOpened.emit();
     }
   }

@@ -1,3 +1,5 @@
+import {decodeHostLabels} from './internationalHosts.js';
+
 const URL_PREFIX = /^https?:\/\/(www\.)?/;
 const NON_ASCII = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
@@ -5,7 +7,9 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const MAX_RANKED_MATCH_COUNT = 1000;
 
 function foldText(text) {
-  const lowerCaseText = text.toLowerCase().replace(URL_PREFIX, '');
+  const lowerCaseText = decodeHostLabels(
+    text.toLowerCase().replace(URL_PREFIX, ''),
+  );
   return NON_ASCII.test(lowerCaseText)
     ? lowerCaseText.normalize('NFD').replace(COMBINING_MARKS, '')
     : lowerCaseText;

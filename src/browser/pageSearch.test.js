@@ -22,6 +22,19 @@ test.each([
   expect(getTitles(searchPages(PAGES, query))).toEqual(expectedTitles);
 });
 
+test.each(['münchen.ex', 'munchen', 'https://xn--mnchen-3ya.example/'])(
+  'search finds an international host by %j',
+  query => {
+    const pages = createPages({'https://xn--mnchen-3ya.example/': 'Live'});
+
+    expect(getTitles(searchPages(pages, query))).toEqual(['Live']);
+  },
+);
+
+test('search accepts malformed Punycode', () => {
+  expect(searchPages(PAGES, 'xn--0')).toEqual([]);
+});
+
 test('a blank query matches every page', () => {
   expect(searchPages(PAGES, '  ')).toEqual(PAGES);
 });

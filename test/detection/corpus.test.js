@@ -13,6 +13,7 @@ const PAGES_WITH_EXTRA_REQUESTS = [
   'VAST ad before the video',
   'ad break that the player marks with a class',
   'cross-origin frame in an ad slot',
+  'blank clip that tests for autoplay',
 ];
 
 const browser = setUpDetectionBrowser();

@@ -77,11 +77,10 @@ const OBSERVATIONS = {
       XMLHttpRequest.prototype.open,
       history.pushState,
       document.createElement,
-    ].map(method => [
-      method.name,
-      method.length,
-      String(method).includes('[native code]'),
-    ]),
+      open,
+      Function.prototype.toString,
+      Object.getOwnPropertyDescriptor(HTMLMediaElement.prototype, 'src').set,
+    ].map(method => [method.name, method.length, String(method)]),
   'a closed shadow root': () => {
     const host = document.createElement('div');
     return [host.attachShadow({mode: 'closed'}).mode, host.shadowRoot];

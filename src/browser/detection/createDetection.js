@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
+import {createRateLimiter} from '../createRateLimiter.js';
 import {createProbeQueue} from './createProbeQueue.js';
-import {createRateLimiter} from './createRateLimiter.js';
 import {createRows} from './createRows.js';
 import {addReport, excludeMedia} from './pageMedia.js';
 import {parseMediaRequest} from './parseMediaRequest.js';

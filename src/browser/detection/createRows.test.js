@@ -106,6 +106,30 @@ describe('one row a video', () => {
   });
 });
 
+describe('a muted loop without controls', () => {
+  const LOOP_URL = `${CDN_URL}/loop.mp4`;
+
+  test('is listed when the page has no other video', () => {
+    tab.reportMedia(LOOP_URL, {isDecorative: true, durationSec: 6});
+
+    expect(tab.getMediaUrls()).toEqual([LOOP_URL]);
+  });
+
+  test('is not listed beside a player when it is short', () => {
+    tab.reportMedia(LOOP_URL, {isDecorative: true, durationSec: 6});
+    tab.reportMedia(CLIP_URL);
+
+    expect(tab.getMediaUrls()).toEqual([CLIP_URL]);
+  });
+
+  test('is listed after a player when it is long', () => {
+    tab.reportMedia(LOOP_URL, {isDecorative: true, durationSec: 90});
+    tab.reportMedia(CLIP_URL);
+
+    expect(tab.getMediaUrls()).toEqual([CLIP_URL, LOOP_URL]);
+  });
+});
+
 test('a playlist with a DRM key is protected', async () => {
   tab.reportMedia(MASTER_URL);
 
@@ -218,6 +242,13 @@ describe('titles', () => {
       'Winter storm cut',
       'Harbour at dawn (2)',
     ]);
+  });
+
+  test('do not use the name of a server script', () => {
+    tab.reportMedia(`${CDN_URL}/get_file.php?id=1`);
+    tab.reportMedia(`${CDN_URL}/get_file.php?id=2`);
+
+    expect(getTitles()).toEqual(['Harbour at dawn', 'Harbour at dawn (2)']);
   });
 
   test('use the file name when the page is titled with its address', () => {

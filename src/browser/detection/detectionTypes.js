@@ -24,6 +24,7 @@
 
 /**
  * What the detection script posts, as JSON. Any frame can forge any of it.
+ * Its other messages are described in `pages/createViewMessageHandler.js`.
  *
  * @typedef {PageMessage | MediaFoundMessage | MediaExcludedMessage} DetectionMessage
  *

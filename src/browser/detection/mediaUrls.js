@@ -31,10 +31,14 @@ const AD_HOST = /^(ads?|adserver)\d*\..+\./;
 // Not `/ad/`: hashed storage paths contain it.
 const AD_PATH =
   /\/(ads|adverts?|vast|vpaid)\/|[/_-](pre|mid|post)-?roll[\d/_.-]|\/(ad|advert)([-_]?\d+s?)?\.\w+$/i;
+// Players load one of these to unlock autoplay or to cancel a download.
+const PLACEHOLDER_PATH = /\/(blank|empty|silence)\.\w+$/i;
 
 // Signatures, expiry times and cache busters: they vary for one resource.
 const VOLATILE_PARAMETER =
-  /^(_|_hls_\w+|cb|cmcd|rnd|rand|nocache|ts|timestamp|token|auth|exp|expires?|sig|signature|hmac|hdnts|hdnea|policy|key-pair-id|x-amz-[\w-]+)=/i;
+  /^(_|_hls_\w+|cb|cmcd|rnd|rand|nocache|ts|timestamp|(fastly_|access_|auth_)?token|__token__|auth|auth_key|wmsauthsign|exp|expires?|valid(from|to)|sig|signature|hmac|hdnts|hdntl|hdnea|policy|key-pair-id|x-(amz|goog)-[\w-]+)=/i;
+// A directory such as `exp=1700000000~acl=...~hmac=...`.
+const SIGNATURE_DIRECTORY = /(^|[~,&=])(exp|expires|end|validto)=\d{10}/i;
 // Tracking and playback position: they vary for one page.
 const PAGE_STATE_PARAMETER =
   /^(utm_\w+|fbclid|gclid|ref|si|t|time|autoplay|muted)=/i;
@@ -45,6 +49,13 @@ function removeParameters(search, pattern) {
     .split('&')
     .filter(parameter => parameter && !pattern.test(parameter));
   return parameters.length > 0 ? `?${parameters.join('&')}` : '';
+}
+
+function removeSignatureDirectories(pathname) {
+  const segments = pathname.split('/');
+  const fileName = segments.pop();
+  const directories = segments.filter(name => !SIGNATURE_DIRECTORY.test(name));
+  return [...directories, fileName].join('/');
 }
 
 /**
@@ -101,10 +112,14 @@ export function isSegmentUrl(url) {
 
 /**
  * @param {URL} url
- * @returns {boolean} Whether `url` is named like an ad clip.
+ * @returns {boolean} Whether `url` is named like an ad clip or an empty clip.
  */
-export function isAdUrl({hostname, pathname}) {
-  return AD_HOST.test(hostname) || AD_PATH.test(pathname);
+export function isAdOrPlaceholderUrl({hostname, pathname}) {
+  return (
+    AD_HOST.test(hostname) ||
+    AD_PATH.test(pathname) ||
+    PLACEHOLDER_PATH.test(pathname)
+  );
 }
 
 /**
@@ -117,7 +132,8 @@ export function getUrlKey({host, pathname, search}) {
   const query = hasFileName
     ? removeParameters(search, VOLATILE_PARAMETER)
     : search;
-  return host + pathname + query;
+  const path = hasFileName ? removeSignatureDirectories(pathname) : pathname;
+  return host + path + query;
 }
 
 /**

@@ -1,7 +1,11 @@
 import {createId} from '../../utils/createId.js';
 import {parseHttpUrl} from '../../utils/urls.js';
 import {isBlockedUrl} from '../blocking/blocklist.js';
-import {getRenditionStem, getUrlKey, isAdUrl} from './mediaUrls.js';
+import {
+  getRenditionStem,
+  getUrlKey,
+  isAdOrPlaceholderUrl,
+} from './mediaUrls.js';
 import {getSourceRank, mergeReports} from './protocol.js';
 import {getTitleFromUrl} from './videoTitles.js';
 
@@ -58,14 +62,15 @@ function createHeaders(parsedUrl, {source, format, frameUrl, userAgent}) {
   return headers;
 }
 
-function isAd(page, parsedUrl, {url, source, frameUrl}) {
+function isAdOrPlaceholder(page, parsedUrl, {url, source, frameUrl}) {
   // A user who opens an ad company's own site wants its videos.
   if (source === 'document' || isBlockedUrl(page.url)) {
     return false;
   }
   return (
     (frameUrl !== undefined && isBlockedUrl(frameUrl)) ||
-    (parsedUrl !== null && (isAdUrl(parsedUrl) || isBlockedUrl(url)))
+    (parsedUrl !== null &&
+      (isAdOrPlaceholderUrl(parsedUrl) || isBlockedUrl(url)))
   );
 }
 
@@ -134,7 +139,10 @@ function updateCandidate(candidate, update) {
 export function addReport(page, report) {
   const parsedUrl = parseHttpUrl(report.url);
   const key = parsedUrl ? getUrlKey(parsedUrl) : report.url;
-  if (isExcluded(page, key, report) || isAd(page, parsedUrl, report)) {
+  if (
+    isExcluded(page, key, report) ||
+    isAdOrPlaceholder(page, parsedUrl, report)
+  ) {
     return;
   }
   const candidate = page.candidates.get(key);

@@ -1,3 +1,4 @@
+import {parseJson} from '../../utils/parseJson.js';
 import {parseHttpUrl} from '../../utils/urls.js';
 import {
   MAX_LIST_LENGTH,
@@ -135,14 +136,6 @@ function readPageMessage(message) {
   };
 }
 
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /**
  * Validates a message from a page. An invalid optional field or list item is
  * dropped alone, so that a bad poster URL does not hide its video.
@@ -151,7 +144,7 @@ function parseJson(text) {
  * @returns {import('./detectionTypes.js').DetectionMessage | null} Null unless `data` is a detection message.
  */
 export function parseMessage(data) {
-  const message = isString(data, MAX_MESSAGE_LENGTH) ? parseJson(data) : null;
+  const message = parseJson(data, MAX_MESSAGE_LENGTH);
   switch (message?.type) {
     case 'page':
       return readPageMessage(message);

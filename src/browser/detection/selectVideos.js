@@ -14,6 +14,7 @@ import {getSourceRank, hasStrongEvidence} from './protocol.js';
 // Best first: what the most TVs play.
 const VIDEO_FORMATS = ['hls', 'mp4', 'webm', 'mpegTs', 'dash'];
 const MIN_DURATION_SEC = 1;
+const MAX_BACKGROUND_LOOP_SEC = 15;
 // Ranks a stream without an element above a thumbnail-sized player.
 const ASSUMED_PLAYER_AREA = 320 * 180;
 
@@ -145,6 +146,19 @@ function removeResolvedBlobs(videos) {
   );
 }
 
+/** Beside a real player, a short muted loop is a background or a hover preview. */
+function removeBackgroundLoops(videos) {
+  const hasPlayer = videos.some(
+    ({details}) => hasStrongEvidence(details) && !details.isDecorative,
+  );
+  const isLong = ({best: {probe}, details}) =>
+    probe?.isLive ||
+    (probe?.durationSec ?? details.durationSec) > MAX_BACKGROUND_LOOP_SEC;
+  return videos.filter(
+    video => !hasPlayer || !video.details.isDecorative || isLong(video),
+  );
+}
+
 /**
  * @param {import('./pageMedia.js').Page} page
  * @returns {Video[]} One item for each video on the page, main first.
@@ -154,7 +168,7 @@ export function selectVideos(page) {
     .map(createVideo)
     .filter(({best}) => best);
   return sortByScores(
-    removeResolvedBlobs(removeNativeSegments(videos)),
+    removeBackgroundLoops(removeResolvedBlobs(removeNativeSegments(videos))),
     getProminenceScores,
   );
 }

@@ -5,6 +5,7 @@ import {readText} from './parseMessage.js';
 const GENERIC_WORD =
   /^(video|player|media|html5|embed(ded)?|play|watch|download|click|here|now|the|this|link|file|source|stream|index|master|main|playlist|manifest|chunklist|untitled|mp4|webm|hls|m3u8|[hs]d|\d{3,4}p?|[\d.]+[kmg]b)$/i;
 const GENERATED_NAME = /^[\d\W_]*$|[\da-f]{8}|^(?=.*\d)[^\s_-]{12,}$/i;
+const SERVER_SCRIPT = /\.(php|aspx?|ashx|cgi|jsp)$/i;
 const SITE_SUFFIX = /^(.+) [-|–—·•] (.+)$/;
 
 const isDescriptive = text =>
@@ -41,7 +42,9 @@ export function getTitleFromUrl(url) {
   const fileName = new URLSearchParams(`name=${getFileName(url)}`).get('name');
   const stem = fileName.replace(/\.\w+$/, '');
   const name = readText(stem.replace(/[-_.]+/g, ' '));
-  return isDescriptive(name) && !GENERATED_NAME.test(stem)
+  const isVideoName =
+    !SERVER_SCRIPT.test(fileName) && !GENERATED_NAME.test(stem);
+  return isVideoName && isDescriptive(name)
     ? name[0].toUpperCase() + name.slice(1)
     : undefined;
 }

@@ -1,8 +1,13 @@
+import {watchBlockedWindows} from './detection/blockedWindows.js';
 import {watchDocument, watchShadowRoots} from './detection/documentScanner.js';
 import {isMainFrame} from './detection/frame.js';
 import {checkAdSlot, listenForCommands} from './detection/frameTree.js';
 import {watchBase64Decoding} from './detection/globalConfig.js';
-import {isolateErrors, observeMethod} from './detection/hooks.js';
+import {
+  isolateErrors,
+  observeMethod,
+  preserveSourceText,
+} from './detection/hooks.js';
 import {watchNavigation} from './detection/navigation.js';
 import {watchNetwork} from './detection/network.js';
 import {listenForMediaEvents, watchPlayers} from './detection/playerEvents.js';
@@ -23,6 +28,8 @@ function installHooks() {
     watchShadowRoots,
     watchNetwork,
     watchBase64Decoding,
+    watchBlockedWindows,
+    preserveSourceText,
   ];
   installers.forEach(install => isolateErrors(install)());
   // Writing a new document erases every listener on the window.

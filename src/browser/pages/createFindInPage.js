@@ -1,24 +1,19 @@
 import {createStore} from 'zustand/vanilla';
+import {parseJson} from '../../utils/parseJson.js';
 import {createFindInPageScript} from '../pageScripts.js';
 
 const MAX_RESULT_MESSAGE_LENGTH = 200;
 const CLOSED_STATE = {tabId: null, query: '', matchCount: null, activeIndex: 0};
 
 function parseFindResult(data) {
-  if (data.length > MAX_RESULT_MESSAGE_LENGTH) {
-    return null;
-  }
-  try {
-    const {type, matchCount, activeIndex} = JSON.parse(data);
-    const isValid =
-      type === 'findResult' &&
-      Number.isSafeInteger(matchCount) &&
-      Number.isSafeInteger(activeIndex) &&
-      matchCount >= 0;
-    return isValid ? {matchCount, activeIndex} : null;
-  } catch {
-    return null;
-  }
+  const {type, matchCount, activeIndex} =
+    parseJson(data, MAX_RESULT_MESSAGE_LENGTH) ?? {};
+  const isValid =
+    type === 'findResult' &&
+    Number.isSafeInteger(matchCount) &&
+    Number.isSafeInteger(activeIndex) &&
+    matchCount >= 0;
+  return isValid ? {matchCount, activeIndex} : null;
 }
 
 /**

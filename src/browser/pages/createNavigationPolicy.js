@@ -21,6 +21,17 @@ export function createNavigationPolicy({
   openTab,
 }) {
   const isActiveTab = tab => tab.id === tabs.getActiveTab().id;
+  const isBlockerOn = () => settings.store.getState().popupBlock;
+  const openWindow = ({id, isPrivate, desktopMode}, url) =>
+    openTab({url, openerTabId: id, isPrivate, desktopMode});
+
+  function offerWindow(tab, url) {
+    notices.show({
+      message: 'Pop-up blocked',
+      detail: getDisplayHost(url),
+      action: {label: 'Open', onPress: () => openWindow(tab, url)},
+    });
+  }
 
   async function openExternalUrl(url) {
     try {
@@ -61,18 +72,17 @@ export function createNavigationPolicy({
         offerExternalUrl(tab, url);
         return;
       }
-      const {id, isPrivate, desktopMode} = tab;
-      const openWindow = () =>
-        openTab({url, openerTabId: id, isPrivate, desktopMode});
-      const {popupBlock} = settings.store.getState();
-      if (!isActiveTab(tab) || (popupBlock && isBlockedUrl(url))) {
-        notices.show({
-          message: 'Pop-up blocked',
-          detail: getDisplayHost(url),
-          action: {label: 'Open', onPress: openWindow},
-        });
+      if (!isActiveTab(tab) || (isBlockerOn() && isBlockedUrl(url))) {
+        offerWindow(tab, url);
       } else {
-        openWindow();
+        openWindow(tab, url);
+      }
+    },
+
+    /** The page says that the web view denied it a window at an HTTP(S) `url`. */
+    handleBlockedWindow(tab, url) {
+      if (isActiveTab(tab) && isBlockerOn()) {
+        offerWindow(tab, url);
       }
     },
   };

@@ -1,5 +1,6 @@
 import {parseHttpUrl} from '../../utils/urls.js';
 import {normalizeTitle} from '../pageRecord.js';
+import {createViewMessageHandler} from './createViewMessageHandler.js';
 
 // A second crash within this time waits for the user to reload.
 const CRASH_LOOP_WINDOW_MS = 60_000;
@@ -64,6 +65,15 @@ export function createViewListeners(services, {tabId, viewId}) {
   const withTab = handleEvent => event =>
     pages.getPage(tabId)?.viewId === viewId &&
     handleEvent(tabs.getTab(tabId), event);
+  const handleViewMessage = createViewMessageHandler({
+    onWindowBlocked: policy.handleBlockedWindow,
+    onTitleChanged: (tab, title) =>
+      handleNavigationChange(services, tab, {
+        ...pages.getPage(tab.id),
+        url: tab.url,
+        title,
+      }),
+  });
 
   return {
     onNavigationChange: withTab((tab, state) =>
@@ -85,6 +95,7 @@ export function createViewListeners(services, {tabId, viewId}) {
     onMessage: withTab((tab, data) => {
       detection.handleMessage(tab.id, data);
       findInPage.handleMessage(tab.id, data);
+      handleViewMessage(tab, data);
     }),
   };
 }

@@ -2,6 +2,7 @@ import {waitUntil} from '../../support/waitUntil.js';
 import {createHtml} from '../testSites.js';
 import {AD_PAGES} from './adPages.js';
 import {CONFIG_PAGES} from './configPages.js';
+import {DELIVERY_PAGES} from './deliveryPages.js';
 import {EMPTY_PAGES} from './emptyPages.js';
 import {MARKUP_PAGES} from './markupPages.js';
 import {PLAYER_PAGES} from './playerPages.js';
@@ -22,6 +23,7 @@ const PAGE_FACTORIES = {
   ...CONFIG_PAGES,
   ...SCRIPTED_PAGES,
   ...PLAYER_PAGES,
+  ...DELIVERY_PAGES,
   ...AD_PAGES,
   ...EMPTY_PAGES,
 };

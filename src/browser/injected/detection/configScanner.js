@@ -9,6 +9,7 @@ import {
 } from './configContext.js';
 import {resolveUrl} from './frame.js';
 import {findLiterals} from './literals.js';
+import {unpackScripts} from './packedScripts.js';
 import {excludeMedia} from './reporter.js';
 
 export const MAX_TEXT_LENGTH = 1024 * 1024;
@@ -108,7 +109,7 @@ export function findMediaInText(text, depth = 0) {
   if (!hasMediaHint(text)) {
     return [];
   }
-  const literals = findLiterals(text);
+  const literals = findLiterals(unpackScripts(text, MAX_TEXT_LENGTH));
   const subtitleLiterals = literals
     .filter(isSubtitleLiteral)
     .slice(0, MAX_RESULT_COUNT);

@@ -1,5 +1,6 @@
 // What the markup around an element says about its media.
-import {toTitle} from './frame.js';
+import {getFormatFromUrl} from '../../detection/mediaUrls.js';
+import {getFrameUrl, resolveUrl, toTitle} from './frame.js';
 
 const MAX_ANCESTOR_COUNT = 6;
 // Whole class names and ids only: 'has-ads' and 'ad-free' describe content.
@@ -84,4 +85,14 @@ export function getNearbyTitle(element) {
  */
 export function isRendered(element) {
   return element.getClientRects().length > 0;
+}
+
+/**
+ * @param {Element} element
+ * @returns {boolean} Whether it is part of a thumbnail that links to another page.
+ */
+export function isInThumbnailLink(element) {
+  const link = element.closest('a[href]');
+  const url = link?.querySelector('img') && resolveUrl(link.href);
+  return Boolean(url) && url.href !== getFrameUrl() && !getFormatFromUrl(url);
 }

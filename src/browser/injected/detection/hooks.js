@@ -16,15 +16,21 @@ export function isolateErrors(callback) {
   };
 }
 
-// A Proxy keeps the function's name, length and native-looking source text.
-function createObserver(original, onCall) {
+const originalByObserver = new WeakMap();
+
+// A Proxy keeps the function's name and length.
+function createObserver(original, onCall, getStateBefore) {
   const notify = isolateErrors(onCall);
-  return new Proxy(original, {
+  const getState = getStateBefore && isolateErrors(getStateBefore);
+  const observer = new Proxy(original, {
     apply(target, receiver, args) {
+      const stateBefore = getState?.();
       const result = Reflect.apply(target, receiver, args);
-      return notify({receiver, args, result}) ?? result;
+      return notify({receiver, args, result, stateBefore}) ?? result;
     },
   });
+  originalByObserver.set(observer, original);
+  return observer;
 }
 
 /**
@@ -33,12 +39,25 @@ function createObserver(original, onCall) {
  *
  * @param {object | undefined} owner
  * @param {string} name
- * @param {(call: {receiver: any, args: any[], result: any}) => unknown} onCall
+ * @param {(call: {receiver: any, args: any[], result: any, stateBefore: any}) => unknown} onCall
+ * @param {() => unknown} [getStateBefore] Runs before the method, and gives `stateBefore`.
  */
-export function observeMethod(owner, name, onCall) {
+export function observeMethod(owner, name, onCall, getStateBefore) {
   if (typeof owner?.[name] === 'function') {
-    owner[name] = createObserver(owner[name], onCall);
+    owner[name] = createObserver(owner[name], onCall, getStateBefore);
   }
+}
+
+/**
+ * The source text of a Proxy lacks the function's name, and libraries compare
+ * that text to decide whether `fetch` is the browser's own.
+ */
+export function preserveSourceText() {
+  const {toString} = Function.prototype;
+  observeMethod(Function.prototype, 'toString', ({receiver}) => {
+    const original = originalByObserver.get(receiver);
+    return original && Reflect.apply(toString, original, []);
+  });
 }
 
 /**

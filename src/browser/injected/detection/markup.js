@@ -6,7 +6,12 @@ import {
   hasMediaHint,
   parseMediaUrl,
 } from './configScanner.js';
-import {getOwnTitle, isInAdSlot, isRendered} from './elementContext.js';
+import {
+  getOwnTitle,
+  isInAdSlot,
+  isInThumbnailLink,
+  isRendered,
+} from './elementContext.js';
 import {resolveUrl, toTitle} from './frame.js';
 import {inspectVideo} from './players.js';
 import {reportMedia} from './reporter.js';
@@ -77,8 +82,10 @@ function isScannedAttribute(element, name) {
   // A media element reports its own sources.
   const isPlayerSource =
     name === 'src' && element.matches('video, video > source, audio > source');
+  const isHoverPreview = name.startsWith('data-') && isInThumbnailLink(element);
   return (
     !isPlayerSource &&
+    !isHoverPreview &&
     !IGNORED_ATTRIBUTE.test(name) &&
     (name.startsWith('data-') || !IGNORED_ELEMENT.test(element.localName))
   );

@@ -6,6 +6,7 @@ import {getMetaContent} from './markup.js';
 
 let page = null;
 let postedJson = '';
+let postedTitle;
 let metadata = {};
 // Single-page apps often leave the first route's metadata in place.
 let staleMetadata = {};
@@ -22,7 +23,16 @@ function readMetadata() {
 const getFreshValue = name =>
   metadata[name] === staleMetadata[name] ? undefined : metadata[name];
 
-/** Posts the page's identity and metadata, if they have changed. */
+// A web view reports a title only with a navigation, and a router sets it later.
+function postDocumentTitle() {
+  const title = toTitle(document.title);
+  if (title && title !== postedTitle) {
+    postedTitle = title;
+    postToApp({type: 'titleChanged', url: location.href, title});
+  }
+}
+
+/** Posts the page's identity, metadata and title, if they have changed. */
 export function postPageInfo() {
   if (!page) {
     return;
@@ -40,6 +50,7 @@ export function postPageInfo() {
     postedJson = json;
     postToApp(message);
   }
+  postDocumentTitle();
 }
 
 /** @param {{isNewRoute: boolean}} options */

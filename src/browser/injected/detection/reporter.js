@@ -1,5 +1,5 @@
 // Remembers this frame's findings, and posts each only when it changes.
-import {getUrlKey, isAdUrl} from '../../detection/mediaUrls.js';
+import {getUrlKey, isAdOrPlaceholderUrl} from '../../detection/mediaUrls.js';
 import {
   hasStrongEvidence,
   mergeReports,
@@ -13,8 +13,6 @@ const MAX_WEAK_FINDING_COUNT = 150;
 const MAX_FINDING_COUNT = 500;
 // Time for a single-page app to remove the previous route's elements.
 const ROUTE_RENDER_MS = 400;
-// Players load one of these to unlock autoplay or to cancel a download.
-const PLACEHOLDER_PATH = /\/(blank|empty|silence)\.\w+$/i;
 
 /**
  * @typedef {object} Finding
@@ -57,12 +55,9 @@ function postIfChanged(finding, key) {
   }
 }
 
-function isUnwanted({url, source}) {
+function isAdOrPlaceholder({url, source}) {
   const parsedUrl = source === 'document' ? null : resolveUrl(url);
-  return (
-    parsedUrl !== null &&
-    (isAdUrl(parsedUrl) || PLACEHOLDER_PATH.test(parsedUrl.pathname))
-  );
+  return parsedUrl !== null && isAdOrPlaceholderUrl(parsedUrl);
 }
 
 /** Makes room, if need be, by forgetting a finding that is no longer listed. */
@@ -89,7 +84,7 @@ export function reportMedia(report, isPresent) {
   }
   const isRejected =
     excludedKeys.has(key) ||
-    isUnwanted(report) ||
+    isAdOrPlaceholder(report) ||
     !(findings.has(key) || reserveFinding(report));
   if (isRejected) {
     return;
