@@ -7,7 +7,7 @@ import {
 import {detect} from 'chardet';
 
 // chardet takes about 10 ms per KB on a phone.
-const MAX_SAMPLE_BYTES = 384;
+const MAX_SAMPLE_BYTES = 512;
 // chardet is certain of UTF-8 only from the fourth multi-byte character, so
 // a short sample is repeated. `MAX_SAMPLE_BYTES` holds four copies of a head and a line.
 const SAMPLE_COPY_COUNT = 4;
