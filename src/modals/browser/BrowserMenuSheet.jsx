@@ -57,6 +57,8 @@ export function BrowserMenuSheet({onNavigate, close}) {
   const tab = useActiveTab();
   const hasError = usePageField(tab.id, 'error') !== null;
   const hasPage = tab.url !== '';
+  const title = hasPage ? getPageTitle(tab) : 'Browser';
+  const host = getDisplayHost(tab.url);
   const closeThenCall = action => () => {
     close();
     action();
@@ -77,9 +79,7 @@ export function BrowserMenuSheet({onNavigate, close}) {
   ];
 
   return (
-    <Sheet
-      title={hasPage ? getPageTitle(tab) : 'Browser'}
-      subtitle={getDisplayHost(tab.url)}>
+    <Sheet title={title} subtitle={host === title ? '' : host}>
       {(hasPage || tab.forwardUrl !== null) && (
         <PageActions tab={tab} closeThenCall={closeThenCall} />
       )}

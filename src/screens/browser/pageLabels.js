@@ -1,11 +1,18 @@
-import {getDisplayHost} from '../../utils/urls.js';
+import {getFormatFromUrl} from '../../browser/detection/mediaUrls.js';
+import {getTitleFromUrl} from '../../browser/detection/videoTitles.js';
+import {getDisplayHost, parseHttpUrl} from '../../utils/urls.js';
+
+function getVideoFileTitle(url) {
+  const parsedUrl = parseHttpUrl(url);
+  return parsedUrl && getFormatFromUrl(parsedUrl) && getTitleFromUrl(parsedUrl);
+}
 
 /**
  * @param {{url: string, title: string}} page
- * @returns {string} The title, else the host.
+ * @returns {string} The title, else a video file's name, else the host.
  */
 export function getPageTitle({url, title}) {
-  return title || getDisplayHost(url) || 'New tab';
+  return title || getVideoFileTitle(url) || getDisplayHost(url) || 'New tab';
 }
 
 /**
