@@ -5,11 +5,14 @@ import {
   legacyHookDecode,
 } from '@exodus/bytes/encoding.js';
 import {detect} from 'chardet';
+import {clamp} from '../utils/clamp.js';
 
-// chardet takes about 10 ms per KB on a phone.
-const MAX_SAMPLE_BYTES = 512;
+// chardet takes about 10 ms per KB on a phone. With less than 2 KB it often
+// misnames the Hebrew, Hungarian and Romanian code pages.
+const MAX_SAMPLE_BYTES = 2048;
 // chardet is certain of UTF-8 only from the fourth multi-byte character, so
-// a short sample is repeated. `MAX_SAMPLE_BYTES` holds four copies of a head and a line.
+// a short sample is repeated. `MIN_SAMPLE_BYTES` holds four copies of a head and a line.
+const MIN_SAMPLE_BYTES = 512;
 const SAMPLE_COPY_COUNT = 4;
 // Matches bytes: the first 30, by which chardet recognises UTF-16, and then
 // each line from its first non-ASCII byte. A match ends with an ASCII byte, so
@@ -24,9 +27,8 @@ function sampleBytes(bytes) {
       break;
     }
   }
-  return isomorphicEncode(
-    sample.repeat(SAMPLE_COPY_COUNT).slice(0, MAX_SAMPLE_BYTES),
-  );
+  const byteCount = clamp(sample.length, MIN_SAMPLE_BYTES, MAX_SAMPLE_BYTES);
+  return isomorphicEncode(sample.repeat(SAMPLE_COPY_COUNT).slice(0, byteCount));
 }
 
 /**
