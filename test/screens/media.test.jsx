@@ -1,4 +1,4 @@
-import {configure, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {PAGE_SIZE} from '../../src/media/library/createPagedList.js';
 import {createAsset, readFixture} from '../support/createMediaTestApp.js';
 import {
@@ -107,10 +107,6 @@ test('a shared video can be added to Up Next', async () => {
 });
 
 describe('a photo whose share started the app', () => {
-  // The sheet hides the tab bar, which `renderApp` waits for by name.
-  beforeEach(() => configure({defaultIncludeHiddenElements: true}));
-  afterEach(() => configure({defaultIncludeHiddenElements: false}));
-
   test('can be added to Up Next', async () => {
     await renderApp({
       async preparePlatform({files, shareIntake}) {

@@ -95,10 +95,8 @@ export async function renderApp({
     });
   }
 
-  await screen.findByRole('tab', {
-    name: 'Browser',
-    includeHiddenElements: true,
-  });
+  // A sheet that opens at start-up hides the tabs.
+  await screen.findAllByRole('tab', {includeHiddenElements: true});
   return {platform, services, webView, restartApp};
 }
 
