@@ -100,6 +100,35 @@ test('the result does not depend on where the text is split', () => {
   );
 });
 
+test('whole entries read the same as their lines one by one', () => {
+  const attribute = fc.constantFrom(
+    ...[' tvg-id="a"', ' TVG-ID=" b "', ' group-title="G, H"', ' x="1"'],
+    ...[' logo="http://l/1"', ' tvg-logo=""', ' user-agent="U"', ' y=2'],
+  );
+  const entryLine = fc
+    .tuple(
+      fc.array(attribute, {maxLength: 4}),
+      fc.constantFrom(',A', ' ,B x="1"', ',tvg-id="c",C', ',', ''),
+    )
+    .map(([attributes, title]) => `#EXTINF:-1${attributes.join('')}${title}`);
+  const otherLine = fc.constantFrom(
+    ...['http://a/1', 'http://a/2 ', 'http://a/3|Referer=r', 'a.ts', ''],
+    ...['#EXTGRP:News', '#EXTGRP:', '#EXTVLCOPT:http-user-agent=V', '# note'],
+  );
+  fc.assert(
+    fc.property(
+      fc.array(fc.oneof(entryLine, otherLine, otherLine), {size: 'medium'}),
+      fc.constantFrom('\n', '\r\n', '\r'),
+      (lines, lineEnding) => {
+        const pieces = ['#EXTM3U', ...lines].map(line => line + lineEnding);
+
+        expect(readPieces([pieces.join('')])).toEqual(readPieces(pieces));
+      },
+    ),
+    {...RUN_OPTIONS, numRuns: 500},
+  );
+});
+
 test('arbitrary bytes give a result or a FormatError', async () => {
   const header = new TextEncoder().encode('#EXTM3U\n');
   await fc.assert(

@@ -12,7 +12,7 @@ const VALUE_END_PATTERNS = {
   '': /,|\s[\w-]{1,64}=|$/g,
 };
 
-const FIELD_BY_ATTRIBUTE = new Map([
+export const FIELD_BY_ATTRIBUTE = new Map([
   ['tvg-id', 'tvgId'],
   ['tvg-name', 'tvgName'],
   ['tvg-logo', 'logoUrl'],
@@ -29,31 +29,16 @@ const FIELD_BY_ATTRIBUTE = new Map([
 ]);
 
 // Some providers put a comma before an attribute.
-const ATTRIBUTE_START = ' ?(?:tvg-[a-z]+|group-title)=';
+export const ATTRIBUTE_START = ' ?(?:tvg-[a-z]+|group-title)=';
 const TITLE_COMMA = new RegExp(`,(?!${ATTRIBUTE_START})`, 'g');
-const USED_NAMES = [...FIELD_BY_ATTRIBUTE.keys()].join('|');
-
-// Every part is optional, so a match never backtracks far. It reads what is in
-// the usual order and spelling, then the title and the URL if they come next.
-const USUAL_RUN = new RegExp(
-  [
-    '(?:#EXTINF:-?\\d+)?',
-    ...['tvg-id', 'tvg-name', 'tvg-logo', 'group-title'].map(
-      name => `(?: ${name}="([^"\\n]*)")?`,
-    ),
-    `(?: (?!(?:${USED_NAMES})=)[a-z-]+="[^"\\n]*")*`,
-    `(?: ?,(?!${ATTRIBUTE_START})([^\\n]*)\\n(?:(https?://[^\\n|]*)\\n)?)?`,
-  ].join(''),
-  'y',
-);
 
 /**
  * @typedef {Record<'title' | 'tvgId' | 'tvgName' | 'logoUrl' | 'group' | 'referer' | 'userAgent' | 'epgUrl', string>} EntryFields
  *   '' for what the line lacks.
  */
 
-// The same shape as the result of `readUsualEntry`, which keeps their reader fast.
-const createFields = () => ({
+/** @returns {EntryFields} */
+export const createFields = () => ({
   title: '',
   tvgId: '',
   tvgName: '',
@@ -62,8 +47,6 @@ const createFields = () => ({
   referer: '',
   userAgent: '',
   epgUrl: '',
-  url: '',
-  endIndex: 0,
 });
 
 // A playlist repeats a few names.
@@ -146,45 +129,4 @@ export function readAttributes(line, startIndex) {
     fields.title = line.slice(commaIndex + 1).trim();
   }
   return fields;
-}
-
-/**
- * The fast path of `readAttributes`, for an `#EXTINF` line with lowercase,
- * double-quoted attributes. Also reads a plain HTTP URL on the next line.
- *
- * @param {string} text Lines that end in `\n`.
- * @param {number} startIndex The start of the `#EXTINF` line.
- * @returns {(EntryFields & {url: string, endIndex: number}) | null}
- *   Null for any other spelling. `url` is '' when it was not read.
- */
-export function readUsualEntry(text, startIndex) {
-  let tvgId = '';
-  let tvgName = '';
-  let logoUrl = '';
-  let group = '';
-  let match;
-  USUAL_RUN.lastIndex = startIndex;
-  do {
-    match = USUAL_RUN.exec(text);
-    if (match[0] === '') {
-      return null;
-    }
-    tvgId = match[1]?.trim() ?? tvgId;
-    tvgName = match[2]?.trim() ?? tvgName;
-    logoUrl = match[3]?.trim() ?? logoUrl;
-    group = match[4]?.trim() ?? group;
-  } while (match[5] === undefined);
-
-  return {
-    title: match[5].trim(),
-    tvgId,
-    tvgName,
-    logoUrl,
-    group,
-    referer: '',
-    userAgent: '',
-    epgUrl: '',
-    url: match[6]?.trim() ?? '',
-    endIndex: USUAL_RUN.lastIndex,
-  };
 }

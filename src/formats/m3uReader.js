@@ -1,10 +1,8 @@
 import {FormatError} from './FormatError.js';
-import {readAttributes, readUsualEntry} from './m3uAttributes.js';
-import {
-  addHeader,
-  extractHeaderSuffix,
-  HEADER_READER_BY_TAG,
-} from './m3uHeaders.js';
+import {createFields, readAttributes} from './m3uAttributes.js';
+import {EntryMatcher} from './m3uEntryMatcher.js';
+import {addHeader, extractHeaderSuffix} from './m3uHeaders.js';
+import {ENTRY_TAG, HEADER_TAG, parseTag} from './m3uTags.js';
 import {getFileName, isUrlShaped, resolveUrl} from './m3uUrls.js';
 
 export const MAX_CHANNEL_COUNT = 20_000;
@@ -12,11 +10,6 @@ export const MAX_CHANNEL_COUNT = 20_000;
 export const MAX_LINE_LENGTH = 256 * 1024;
 const MAX_LISTED_SKIP_COUNT = 200;
 const MAX_SKIPPED_TEXT_LENGTH = 120;
-
-const HEADER_TAG = '#EXTM3U';
-const ENTRY_TAG = '#EXTINF';
-const HASH = 0x23;
-const HLS_TAG = /^#EXT-X-(TARGETDURATION|(I-FRAME-)?STREAM-INF|MEDIA-SEQUENCE)/;
 
 /**
  * @typedef {object} M3uChannel
@@ -40,10 +33,9 @@ function createHeaderError(text) {
     : new FormatError('missingHeader', `Playlist lacks ${HEADER_TAG}`);
 }
 
+/** Leaves CRLF as it is, because trimming a line removes its CR. */
 const normalizeLineEndings = text =>
-  text.includes('\r')
-    ? text.replaceAll('\r\n', '\n').replaceAll('\r', '\n')
-    : text;
+  text.includes('\r') ? text.replace(/\r(?!\n)/g, '\n') : text;
 
 /** Builds channels from playlist text that arrives in pieces. */
 export class M3uReader {
@@ -54,6 +46,7 @@ export class M3uReader {
   skippedCount = 0;
   epgUrl = null;
 
+  matcher = new EntryMatcher();
   hasHeader = false;
   lineNumber = 0;
   incompleteLine = '';
@@ -108,28 +101,32 @@ export class M3uReader {
 
   /** @returns {number} The index after the last complete line. */
   readLines(text, startIndex) {
+    const {matcher} = this;
     const endIndex = text.lastIndexOf('\n') + 1;
     let index = startIndex;
     while (index < endIndex) {
-      const entry =
-        this.hasHeader && text.charCodeAt(index) === HASH
-          ? readUsualEntry(text, index)
-          : null;
+      const entry = this.hasHeader ? matcher.matchEntry(text, index) : null;
       if (entry === null) {
         const lineEnd = text.indexOf('\n', index);
         this.readLine(text.slice(index, lineEnd));
         index = lineEnd + 1;
         continue;
       }
+      const {url, options} = matcher;
       this.lineNumber += 1;
-      if (this.entry !== null || entry.url === '') {
+      if (this.entry !== null || url === '') {
         this.openEntry(entry);
       }
-      if (entry.url !== '') {
-        this.lineNumber += 1;
-        this.addChannel(entry.url, entry);
+      if (options !== null) {
+        this.lineNumber += options.lineCount;
+        entry.group ||= options.group;
+        Object.assign(this.entryHeaders, options.headers);
       }
-      index = entry.endIndex;
+      if (url !== '') {
+        this.lineNumber += 1;
+        this.addChannel(url, entry);
+      }
+      index = matcher.endIndex;
     }
     return index;
   }
@@ -140,12 +137,10 @@ export class M3uReader {
     if (line === '') {
       return;
     }
-    if (line.charCodeAt(0) !== HASH) {
-      this.readUrl(line);
-    } else if (line.startsWith(ENTRY_TAG)) {
-      this.readEntry(line);
-    } else {
+    if (line[0] === '#') {
       this.readTag(line);
+    } else {
+      this.readUrl(line);
     }
   }
 
@@ -165,21 +160,20 @@ export class M3uReader {
   }
 
   readTag(line) {
-    const colonIndex = line.indexOf(':');
-    const tag = (colonIndex < 0 ? line : line.slice(0, colonIndex))
-      .trim()
-      .toUpperCase();
-    const value = colonIndex < 0 ? '' : line.slice(colonIndex + 1).trim();
-    if (HEADER_READER_BY_TAG.has(tag)) {
-      HEADER_READER_BY_TAG.get(tag)(this.entryHeaders, value);
-    } else if (tag === '#EXTGRP') {
-      this.readGroup(value);
-    } else if (tag.startsWith(ENTRY_TAG)) {
+    const tag = parseTag(line);
+    if (tag.kind === 'requestHeaders') {
+      Object.assign(this.entryHeaders, tag.headers);
+    } else if (tag.kind === 'group') {
+      this.readGroup(tag.value);
+    } else if (tag.kind === 'entry') {
       this.readEntry(line);
-    } else if (tag.startsWith(HEADER_TAG)) {
+    } else if (tag.kind === 'header') {
       this.readHeader(line);
-    } else if (HLS_TAG.test(tag)) {
-      throw new FormatError('hlsStream', `Playlist has the HLS tag ${tag}`);
+    } else if (tag.kind === 'hls') {
+      throw new FormatError(
+        'hlsStream',
+        `Playlist has the HLS tag ${tag.name}`,
+      );
     }
   }
 
@@ -217,7 +211,7 @@ export class M3uReader {
       this.reportSkip('invalidUrl');
       return;
     }
-    this.addChannel(url, this.entry ?? readAttributes('', 0));
+    this.addChannel(url, this.entry ?? createFields());
   }
 
   addChannel(url, entry) {

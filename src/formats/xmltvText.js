@@ -4,8 +4,8 @@ import {splitBytes, joinHeadChunks} from '../utils/byteChunks.js';
 import {decodeText} from './decodeText.js';
 import {FormatError} from './FormatError.js';
 
-// Small, because one push inflates synchronously to many times its size.
-const GZIP_BLOCK_BYTES = 1024;
+// One push inflates synchronously, to as much as 1,032 times its size.
+const GZIP_BLOCK_BYTES = 128;
 const TEXT_BLOCK_BYTES = 32 * 1024;
 const GZIP_MAGIC = [0x1f, 0x8b];
 const DECLARATION_BYTES = 256;

@@ -143,6 +143,25 @@ describe('refreshing', () => {
     expect(await app.listNames(id)).toEqual(['Coast', 'City']);
   });
 
+  test.each([{}, {'content-encoding': 'identity'}])(
+    'a body shorter than its Content-Length keeps the channels, with headers %j',
+    async otherHeaders => {
+      const id = await app.addChannels(CHANNELS);
+      const headers = {
+        'content-length': writePlaylist(CHANNELS).length,
+        ...otherHeaders,
+      };
+      // On Android, `expo/fetch` can end a broken body without an error.
+      app.platform.fetch = async () =>
+        new Response(writePlaylist(CHANNELS.slice(0, 1)), {headers});
+
+      const {error} = await app.library.refreshPlaylist(id);
+
+      expect(error?.code).toBe('interrupted');
+      expect(await app.listNames(id)).toEqual(['Coast', 'City']);
+    },
+  );
+
   test('a retry that succeeds clears the error', async () => {
     const id = await app.addChannels(CHANNELS);
     serveStatus(500);

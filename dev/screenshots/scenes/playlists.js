@@ -1,4 +1,3 @@
-import {createSampleGuide} from '../../samples/playlists/createSampleGuide.js';
 import {
   LONG_TITLE,
   RIGHT_TO_LEFT_TITLE,
@@ -24,9 +23,6 @@ async function enterPin(page, pin) {
 }
 
 async function addPlaylist(page, name, pathname = PLAYLIST_PATH) {
-  await page.route('**/guide.xml', route =>
-    route.fulfill({body: createSampleGuide(Date.now())}),
-  );
   await page.evaluate(
     draft => window.beamlet.services.playlists.library.addPlaylist(draft),
     {name, source: {url: getUrl(page, pathname)}},

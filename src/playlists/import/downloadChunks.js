@@ -1,3 +1,5 @@
+import {getBasicAuthorization} from '../../utils/basicAuthorization.js';
+
 const STALL_TIMEOUT_MS = 45_000;
 
 /** A failed request. Its message never holds the URL, which may hold credentials. */
@@ -14,31 +16,23 @@ export class DownloadError extends Error {
   }
 }
 
-const decodeToByteString = text =>
-  text.replace(/%([\da-f]{2})/gi, (_, hex) =>
-    String.fromCharCode(parseInt(hex, 16)),
-  );
-
-/** `fetch` does not send the `user:password@` of a URL. */
+/** Moves the `user:password@` of `url` into a header. */
 function createRequest(url) {
   const parsedUrl = new URL(url);
-  const {username, password} = parsedUrl;
-  if (username === '' && password === '') {
-    return {requestUrl: parsedUrl.href, headers: {}};
-  }
+  const authorization = getBasicAuthorization(parsedUrl);
   parsedUrl.username = '';
   parsedUrl.password = '';
-  const credentials = btoa(decodeToByteString(`${username}:${password}`));
   return {
     requestUrl: parsedUrl.href,
-    headers: {authorization: `Basic ${credentials}`},
+    headers: authorization ? {authorization} : {},
   };
 }
 
 /** A compressed response's length says nothing about the decoded body. */
 function getTotalBytes({headers}) {
   const length = Number(headers.get('content-length'));
-  return length > 0 && !headers.get('content-encoding') ? length : null;
+  const encoding = headers.get('content-encoding') || 'identity';
+  return length > 0 && encoding.toLowerCase() === 'identity' ? length : null;
 }
 
 /**
@@ -91,11 +85,15 @@ export async function downloadChunks(
         'interrupted',
       );
       if (done) {
-        return;
+        break;
       }
       loadedBytes += value.length;
       onProgress?.({loadedBytes, totalBytes});
       yield value;
+    }
+    // On Android, `expo/fetch` can end a broken body without an error.
+    if (totalBytes !== null && loadedBytes < totalBytes) {
+      throw new DownloadError('interrupted');
     }
   }
 
