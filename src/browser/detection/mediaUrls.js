@@ -38,7 +38,7 @@ const PLACEHOLDER_PATH = /\/(blank|empty|silence)\.\w+$/i;
 const VOLATILE_PARAMETER =
   /^(_|_hls_\w+|cb|cmcd|rnd|rand|nocache|ts|timestamp|(fastly_|access_|auth_)?token|__token__|auth|auth_key|wmsauthsign|exp|expires?|valid(from|to)|sig|signature|hmac|hdnts|hdntl|hdnea|policy|key-pair-id|x-(amz|goog)-[\w-]+)=/i;
 // A directory such as `exp=1700000000~acl=...~hmac=...`.
-const SIGNATURE_DIRECTORY = /(^|[~,&=])(exp|expires|end|validto)=\d{10}/i;
+const SIGNATURE_DIRECTORY = /(^|[~,&=])(exp|expires|validto)=\d/i;
 // Tracking and playback position: they vary for one page.
 const PAGE_STATE_PARAMETER =
   /^(utm_\w+|fbclid|gclid|ref|si|t|time|autoplay|muted)=/i;

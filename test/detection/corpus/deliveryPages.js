@@ -10,7 +10,10 @@ const createResigningPage =
   ({site, cdn}) => {
     const urls = [1, 2].map(index => addClip(cdn, getSignedPath(index)));
     const [firstApiUrl, secondApiUrl] = urls.map((url, index) =>
-      site.addFile(`/api/playback-${index}.json`, JSON.stringify({url})),
+      site.addFile(
+        `/api${new URL(url).pathname}/${index}.json`,
+        JSON.stringify({url}),
+      ),
     );
     return {
       body: `<video controls></video><script>
