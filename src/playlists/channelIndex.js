@@ -1,6 +1,6 @@
 import {forEachSliced} from '../utils/forEachSliced.js';
 import {getCategoryNames} from './groups.js';
-import {findLockedGroups} from './parentalLock/lockRules.js';
+import {findLockedGroups, getLockedIds} from './parentalLock/lockRules.js';
 
 const NON_ASCII = /[^ -~]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
@@ -77,8 +77,8 @@ function searchChannels({channels, searchTexts}, words) {
 
 /**
  * Lists the channels that match `filter` and may be shown. A locked playlist or
- * category shows none. A channel with a lock of its own stays in the list, so
- * that it can be unlocked there, but a search does not find it.
+ * category shows none. Any other locked channel stays in the list, so that it
+ * can be unlocked there, but a search does not find it.
  *
  * @param {import('./playlistTypes.js').ChannelIndex} index
  * @param {import('./playlistTypes.js').ChannelFilter} filter
@@ -106,7 +106,7 @@ export function selectChannels(
     channels = channels.filter(({id}) => ids.has(id));
   }
   const lockedGroups = findLockedGroups(locks, index);
-  const omittedIds = new Set(isSearch || omitsLocked ? locks.channelIds : []);
+  const omittedIds = isSearch || omitsLocked ? getLockedIds(locks) : new Set();
   return lockedGroups.size + omittedIds.size === 0
     ? channels
     : channels.filter(

@@ -3,7 +3,7 @@ import {createLibrary} from './createLibrary.js';
 import {createPlaylistRecords} from './createPlaylistRecords.js';
 import {createGuides} from './guide/createGuides.js';
 import {createParentalLock} from './parentalLock/createParentalLock.js';
-import {syncCategoryChannels} from './parentalLock/syncCategoryChannels.js';
+import {syncInheritedLocks} from './parentalLock/syncInheritedLocks.js';
 
 /**
  * Playlists, their guides and the parental lock. `store` holds
@@ -21,7 +21,7 @@ export function createPlaylistServices({platform, storage}) {
     guides,
     parentalLock,
   });
-  const stopCategorySync = syncCategoryChannels({channels, parentalLock});
+  const stopLockSync = syncInheritedLocks({channels, parentalLock});
 
   return {
     store: records.store,
@@ -38,7 +38,7 @@ export function createPlaylistServices({platform, storage}) {
     },
 
     dispose() {
-      stopCategorySync();
+      stopLockSync();
       [library, guides, parentalLock].forEach(service => service.dispose());
     },
   };

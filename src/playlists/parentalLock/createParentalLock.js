@@ -166,7 +166,7 @@ export function createParentalLock({platform, storage}) {
       );
     },
 
-    setCategoryChannelIds: (playlistId, categoryChannelIds) =>
+    setInheritedIds: (playlistId, categoryChannelIds) =>
       saveLocks(playlistId, {...getLocks(playlistId), categoryChannelIds}),
 
     async restore() {

@@ -4,6 +4,7 @@ import {
   PIN,
   setPin,
 } from '../../../test/support/playlists/pinPrompt.js';
+import {selectChannels} from '../channelIndex.js';
 import {createChannelItem} from '../createChannels.js';
 
 let app;
@@ -202,6 +203,42 @@ describe('locks', () => {
     const item = createChannelItem(playlistId, channel);
     expect(app.parentalLock.isItemLocked(item)).toBe(true);
   });
+
+  describe.each([{channelId: 'Late#1'}, {category: 'Night'}])(
+    'on %j cover a second entry for the same stream',
+    target => {
+      let playlistId;
+      beforeEach(async () => {
+        playlistId = await app.addChannels([
+          ...CHANNELS,
+          {name: 'Late HD', group: 'Top', url: 'http://127.0.0.1/Late.m3u8'},
+        ]);
+        await setPin(app.parentalLock);
+        await app.parentalLock.setLock({playlistId, ...target}, true);
+      });
+
+      test('when it is cast', async () => {
+        expect(await listLockedNames(playlistId)).toEqual(['Late', 'Late HD']);
+      });
+
+      test('in a search', async () => {
+        const index = await app.channels.loadIndex(playlistId);
+        const locks = app.parentalLock.getEnforcedLocks(playlistId);
+
+        expect(selectChannels(index, {query: 'late'}, {locks})).toEqual([]);
+      });
+
+      test('until the lock is removed', async () => {
+        await submitPins(
+          app.parentalLock.setLock({playlistId, ...target}, false),
+          PIN,
+        );
+        app.parentalLock.endUnlock();
+
+        expect(await listLockedNames(playlistId)).toEqual([]);
+      });
+    },
+  );
 
   test('on a category can be removed', async () => {
     const playlistId = await addLockedPlaylist({category: 'Night'});

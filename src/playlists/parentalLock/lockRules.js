@@ -5,7 +5,7 @@ import {getCategoryNames} from '../groups.js';
  * @property {boolean} isLocked The whole playlist.
  * @property {string[]} categories
  * @property {string[]} channelIds Channels with a lock of their own.
- * @property {string[]} categoryChannelIds The channels in `categories`.
+ * @property {string[]} categoryChannelIds Channels that inherit a lock: those in `categories`, and other entries for a locked stream.
  *
  * @typedef {object} LockTarget A channel, a category or, with neither field, a playlist.
  * @property {string} playlistId
@@ -65,7 +65,11 @@ function isGroupLocked(locks, group) {
 
 const lockedIdsByLocks = new WeakMap();
 
-function getLockedIds(locks) {
+/**
+ * @param {PlaylistLocks} locks
+ * @returns {Set<string>} The channels with a lock of their own or an inherited one.
+ */
+export function getLockedIds(locks) {
   if (!lockedIdsByLocks.has(locks)) {
     const ids = new Set([...locks.channelIds, ...locks.categoryChannelIds]);
     lockedIdsByLocks.set(locks, ids);
