@@ -9,7 +9,7 @@ import {radius, space} from '../theme/tokens.js';
 import {formatClock, formatDuration} from '../utils/formatText.js';
 import {Icon} from './Icon.jsx';
 import {PictureCard} from './PictureCard.jsx';
-import {PictureMenuButton} from './PictureMenuButton.jsx';
+import {PictureButton} from './PictureButton.jsx';
 import {ProgressBar} from './ProgressBar.jsx';
 import {SectionHeader} from './SectionHeader.jsx';
 
@@ -61,7 +61,7 @@ function ResumeCard({point}) {
           style={styles.progress}
         />
       </PictureCard>
-      <PictureMenuButton title={title} onPress={openMenu} />
+      <PictureButton label={`More options for ${title}`} onPress={openMenu} />
     </View>
   );
 }

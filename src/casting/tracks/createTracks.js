@@ -9,7 +9,7 @@ import {
   selectTrackOptions,
 } from './trackOptions.js';
 
-const MAX_OFFSET_SEC = 10;
+export const MAX_OFFSET_SEC = 10;
 const OFFSET_DEBOUNCE_MS = 600;
 const INPUT_NAMES = ['item', 'load', 'selection', 'tracks', 'capabilities'];
 const INVALID_FILE_MESSAGE = 'Invalid subtitle file';

@@ -35,8 +35,7 @@ export function AddByAddressSheet({onAdded, close}) {
           hint="You'll find it in the TV's network settings."
           error={errorMessage}
           value={address}
-          // The decimal keypad has a comma instead of a dot in many locales.
-          onChangeText={text => setAddress(text.replaceAll(',', '.'))}
+          onChangeText={setAddress}
           onSubmitEditing={submitAddress}
           inputMode="decimal"
           autoFocus

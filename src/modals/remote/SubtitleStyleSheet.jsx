@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
+import {MAX_OFFSET_SEC} from '../../casting/tracks/createTracks.js';
 import {Banner} from '../../components/Banner.jsx';
 import {Button} from '../../components/Button.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
@@ -15,7 +16,6 @@ import {ChoiceSheet} from '../ChoiceSheet.jsx';
 import {ColorChoice, LabelledControl} from './SubtitleControls.jsx';
 import {SubtitlePreview} from './SubtitlePreview.jsx';
 
-const MAX_OFFSET_SEC = 10;
 const OFFSET_STEP_SEC = 0.1;
 const TEXT_COLORS = {
   White: '#FFFFFF',

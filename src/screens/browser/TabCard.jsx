@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {AppText} from '../../components/AppText.jsx';
 import {Artwork} from '../../components/Artwork.jsx';
 import {Badge} from '../../components/Badge.jsx';
-import {IconButton} from '../../components/IconButton.jsx';
+import {PictureButton} from '../../components/PictureButton.jsx';
 import {Touchable} from '../../components/Touchable.jsx';
 import {createThemedStyles, useTheme} from '../../context/ThemeContext.jsx';
 import {selectTint} from '../../theme/colors.js';
@@ -72,16 +72,7 @@ export function TabCard({tab, isActive, onPress, onClose, style}) {
           </AppText>
         </View>
       </Touchable>
-      <IconButton
-        icon="close"
-        label={`Close ${title}`}
-        size={16}
-        color="onPicture"
-        background="pictureScrim"
-        diameter={26}
-        onPress={onClose}
-        style={styles.close}
-      />
+      <PictureButton icon="close" label={`Close ${title}`} onPress={onClose} />
     </View>
   );
 }
@@ -110,5 +101,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   badge: {position: 'absolute', left: space.sm, bottom: space.sm},
   texts: {paddingHorizontal: space.md, paddingVertical: 10},
-  close: {position: 'absolute', top: 0, right: 0},
 }));

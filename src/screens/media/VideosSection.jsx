@@ -3,7 +3,7 @@ import {Badge} from '../../components/Badge.jsx';
 import {ContinueWatching} from '../../components/ContinueWatching.jsx';
 import {Icon} from '../../components/Icon.jsx';
 import {PictureCard} from '../../components/PictureCard.jsx';
-import {PictureMenuButton} from '../../components/PictureMenuButton.jsx';
+import {PictureButton} from '../../components/PictureButton.jsx';
 import {SectionHeader} from '../../components/SectionHeader.jsx';
 import {useServices} from '../../context/ServicesContext.js';
 import {createAssetItem, getAssetTitle} from '../../media/mediaItems.js';
@@ -44,7 +44,7 @@ function VideoCard({video}) {
           <Badge label={formatClock(video.durationSec)} style={styles.badge} />
         )}
       </PictureCard>
-      <PictureMenuButton title={title} onPress={openMenu} />
+      <PictureButton label={`More options for ${title}`} onPress={openMenu} />
     </View>
   );
 }
