@@ -1,8 +1,4 @@
-import {
-  ATTRIBUTE_START,
-  createFields,
-  FIELD_BY_ATTRIBUTE,
-} from './m3uAttributes.js';
+import {ATTRIBUTE_START, FIELD_BY_ATTRIBUTE} from './m3uAttributes.js';
 import {ENTRY_TAG, parseTag} from './m3uTags.js';
 
 const MAX_LAYOUT_COUNT = 64;
@@ -15,11 +11,20 @@ const TITLE = ` *,(?!${ATTRIBUTE_START})([^\\n]*)\\n`;
 const OPTION_LINES = '((?:#EXT(?:GRP|VLCOPT):[^\\n]*\\n|\\r?\\n){0,8})';
 const URL_LINE = '(https?://[^\\n|]*)\\n';
 const AFTER_ATTRIBUTES = `${TITLE}(?:${OPTION_LINES}${URL_LINE})?`;
+const NO_CAPTURES = {
+  title: 0,
+  tvgId: 0,
+  tvgName: 0,
+  logoUrl: 0,
+  group: 0,
+  referer: 0,
+  userAgent: 0,
+};
 
 /**
  * @typedef {object} Layout The attributes of an `#EXTINF` line, in their order.
- * @property {RegExp} pattern Captures `fields`, the title, the option lines and the URL.
- * @property {string[]} fields Keys of `EntryFields`.
+ * @property {RegExp} pattern Captures the attributes in use, the title, the option lines and the URL.
+ * @property {Record<string, number>} captureIndexes By key of `EntryFields`; 0 for an absent attribute.
  */
 
 /**
@@ -29,18 +34,21 @@ const AFTER_ATTRIBUTES = `${TITLE}(?:${OPTION_LINES}${URL_LINE})?`;
  * @returns {Layout}
  */
 function compileLayout(prefixes) {
-  const fields = [];
+  const captureIndexes = {...NO_CAPTURES};
+  let captureCount = 0;
   let source = DURATION;
   for (const prefix of new Set(prefixes)) {
     const field = FIELD_BY_ATTRIBUTE.get(prefix.slice(1, -2).toLowerCase());
     if (field === undefined) {
       source += `(?:${prefix}[^"\\n]*")?`;
-    } else if (!fields.includes(field)) {
+    } else if (!captureIndexes[field]) {
       source += `(?:${prefix}([^"\\n]*)")?`;
-      fields.push(field);
+      captureCount += 1;
+      captureIndexes[field] = captureCount;
     }
   }
-  return {pattern: new RegExp(source + AFTER_ATTRIBUTES, 'y'), fields};
+  captureIndexes.title = captureCount + 1;
+  return {pattern: new RegExp(source + AFTER_ATTRIBUTES, 'y'), captureIndexes};
 }
 
 /** @param {string} text The lines between `#EXTINF` and the URL, each ending in `\n`. */
@@ -95,20 +103,25 @@ export class EntryMatcher {
       this.layout = layout;
     }
 
-    const {fields} = layout;
-    const fieldCount = fields.length;
-    const entry = createFields();
-    for (let index = 0; index < fieldCount; index += 1) {
-      entry[fields[index]] = match[index + 1]?.trim() ?? '';
-    }
-    entry.title = match[fieldCount + 1].trim();
-    const optionLines = match[fieldCount + 2];
+    const {tvgId, tvgName, logoUrl, group, referer, userAgent, title} =
+      layout.captureIndexes;
+    const optionLines = match[title + 1];
     this.options = optionLines
       ? (this.optionsByText.get(optionLines) ?? this.cacheOptions(optionLines))
       : null;
-    this.url = match[fieldCount + 3]?.trim() ?? '';
+    this.url = match[title + 2]?.trim() ?? '';
     this.endIndex = startIndex + match[0].length;
-    return entry;
+    // One literal, because assigning fields by a computed key is far slower.
+    return {
+      title: match[title].trim(),
+      tvgId: (tvgId && match[tvgId]?.trim()) || '',
+      tvgName: (tvgName && match[tvgName]?.trim()) || '',
+      logoUrl: (logoUrl && match[logoUrl]?.trim()) || '',
+      group: (group && match[group]?.trim()) || '',
+      referer: (referer && match[referer]?.trim()) || '',
+      userAgent: (userAgent && match[userAgent]?.trim()) || '',
+      epgUrl: '',
+    };
   }
 
   /** Entries repeat their group and request header lines. */
