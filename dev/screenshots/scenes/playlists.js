@@ -136,7 +136,7 @@ export const scenes = {
     const entries = Array.from(
       {length: 1284},
       (_, index) =>
-        `#EXTINF:-1 group-title="${['News', 'Sport', 'Films', 'Kids'][index % 4]} ${index % 10}",Channel ${index + 1}\n/site/media/harbour/live.m3u8`,
+        `#EXTINF:-1 group-title="${['News', 'Sport', 'Films', 'Kids'][index % 4]} ${index % 10}",Channel ${index + 1}\n/site/media/harbour/live.m3u8?channel=${index}`,
     );
     await page.route('**/large.m3u', route =>
       route.fulfill({body: ['#EXTM3U', ...entries].join('\n')}),
