@@ -90,7 +90,6 @@
  * @property {() => void} clear
  * @property {(isShuffled: boolean) => void} setShuffle
  * @property {(repeatMode: 'off' | 'one' | 'all') => void} setRepeatMode Casting a new item from outside the queue turns it off.
- * @property {() => CastItem[]} listAllItems Played items too, which Previous and repeat can still reach.
  *
  * @typedef {object} QueueState
  * @property {(CastItem & {order: number, error: PlaybackError | null})[]} items

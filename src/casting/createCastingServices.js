@@ -129,7 +129,7 @@ export function createCastingServices(dependencies) {
     },
 
     listStoredItems: () => [
-      ...queue.actions.listAllItems(),
+      ...queue.listAllItems(),
       ...resumePoints.store.getState().points.map(({item}) => item),
       ...rejoin.listItems(),
     ],

@@ -7,7 +7,7 @@ import {getFileName, isUrlShaped, resolveUrl} from './m3uUrls.js';
 
 export const MAX_CHANNEL_COUNT = 20_000;
 // Leaves room for a logo that is embedded as a data URL.
-export const MAX_LINE_LENGTH = 256 * 1024;
+const MAX_LINE_LENGTH = 256 * 1024;
 const MAX_LISTED_SKIP_COUNT = 200;
 const MAX_SKIPPED_TEXT_LENGTH = 120;
 

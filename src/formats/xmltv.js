@@ -2,7 +2,7 @@ import {createTimeSlicer} from '../utils/timing.js';
 import {XmltvReader} from './xmltvReader.js';
 import {readGuideText} from './xmltvText.js';
 
-export const MAX_GUIDE_BYTES = 1024 * 1024 * 1024;
+const MAX_GUIDE_BYTES = 1024 * 1024 * 1024;
 
 /**
  * @typedef {{id: string, names: string[], iconUrl: string | null}} GuideChannel

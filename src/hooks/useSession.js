@@ -26,7 +26,7 @@ export function usePositionSec() {
 }
 
 /** Selects whether the TV holds a video or track that takes playback commands. */
-export const selectIsControllable = ({state, item}) =>
+const selectIsControllable = ({state, item}) =>
   CONTROLLABLE_STATES.includes(state) && item?.kind !== 'photo';
 
 /** Selects whether seek and skip apply. */

@@ -1,6 +1,6 @@
 import {createId} from '../utils/createId.js';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 500 KB.
 const MAX_CHUNK_LENGTH = 160_000;

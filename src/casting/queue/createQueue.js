@@ -211,8 +211,8 @@ export function createQueue({machine, storage, notices, itemLock}) {
       setShuffle: isShuffled =>
         updateModel(model => queueEdits.setShuffle(model, isShuffled)),
       setRepeatMode: repeatMode => modelStore.setState({repeatMode}),
-      listAllItems: () => getModel().entries.map(({item}) => item),
     },
+    listAllItems: () => getModel().entries.map(({item}) => item),
     replaceItems,
     markPlayed: itemIds =>
       updateModel(model => queueModel.markPlayed(model, itemIds)),

@@ -22,7 +22,7 @@ const NO_MATCH_MESSAGE = 'The guide lists nothing for these channels today.';
 export const NO_GUIDE = {guide: null, isLoading: false, errorMessage: null};
 
 /** @param {import('../playlistTypes.js').Playlist} playlist */
-export const getGuideUrl = playlist => playlist.epgUrl ?? playlist.headerEpgUrl;
+const getGuideUrl = playlist => playlist.epgUrl ?? playlist.headerEpgUrl;
 
 /** Each playlist's guide: read from storage, and downloaded when stale. */
 export function createGuides({platform, records, channels}) {

@@ -3,7 +3,7 @@ import {getBasicAuthorization} from '../../utils/basicAuthorization.js';
 const STALL_TIMEOUT_MS = 45_000;
 
 /** A failed request. Its message never holds the URL, which may hold credentials. */
-export class DownloadError extends Error {
+class DownloadError extends Error {
   /**
    * @param {'unreachable' | 'interrupted' | 'timeout' | 'httpStatus'} code
    * @param {number | null} [status]

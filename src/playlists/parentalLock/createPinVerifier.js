@@ -1,6 +1,6 @@
 export const PIN_LENGTH = 4;
 export const MAX_ATTEMPT_COUNT = 5;
-export const LOCKOUT_MS = 60_000;
+const LOCKOUT_MS = 60_000;
 const PIN_RECORD_NAME = 'parentalPin';
 
 const SALT_BYTE_COUNT = 16;

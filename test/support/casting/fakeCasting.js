@@ -8,7 +8,7 @@ import {createCastItem} from '../../../src/casting/castItem.js';
 import {createFakeDelivery} from './fakeDelivery.js';
 import {createFakeItemLock, startCastingApp} from './startCastingApp.js';
 
-export const REPLY_DELAY_MS = 100;
+const REPLY_DELAY_MS = 100;
 
 export const TV = FAKE_RECEIVER_INFO;
 export const BEDROOM_TV = {
