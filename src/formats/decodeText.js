@@ -5,15 +5,14 @@ import {
   legacyHookDecode,
 } from '@exodus/bytes/encoding.js';
 import {detect} from 'chardet';
-import {clamp} from '../utils/clamp.js';
 
 // chardet takes about 10 ms per KB on a phone. With less than 2 KB it often
 // misnames the Hebrew, Hungarian and Romanian code pages.
 const MAX_SAMPLE_BYTES = 2048;
-// chardet is certain of UTF-8 only from the fourth multi-byte character, so
-// a short sample is repeated. `MIN_SAMPLE_BYTES` holds four copies of a head and a line.
-const MIN_SAMPLE_BYTES = 512;
+// chardet is certain of UTF-8 only from the fourth multi-byte character, so a
+// sample that may hold fewer, at four bytes each, is repeated.
 const SAMPLE_COPY_COUNT = 4;
+const MIN_NON_ASCII_BYTES = 16;
 // Matches bytes: the first 30, by which chardet recognises UTF-16, and then
 // each line from its first non-ASCII byte. A match ends with an ASCII byte, so
 // that it never splits a character.
@@ -27,8 +26,9 @@ function sampleBytes(bytes) {
       break;
     }
   }
-  const byteCount = clamp(sample.length, MIN_SAMPLE_BYTES, MAX_SAMPLE_BYTES);
-  return isomorphicEncode(sample.repeat(SAMPLE_COPY_COUNT).slice(0, byteCount));
+  const nonAsciiCount = sample.match(/[\x80-\xff]/g)?.length ?? 0;
+  const copyCount = nonAsciiCount < MIN_NON_ASCII_BYTES ? SAMPLE_COPY_COUNT : 1;
+  return isomorphicEncode(sample.repeat(copyCount).slice(0, MAX_SAMPLE_BYTES));
 }
 
 /**

@@ -9,6 +9,8 @@ export {MAX_CHANNEL_COUNT} from './m3uReader.js';
 export const MAX_PLAYLIST_BYTES = 20 * 1024 * 1024;
 
 const BOM_BYTES = 3;
+// A block takes about 1 ms, which leaves room for a long slice.
+const SLICE_MS = 24;
 
 /**
  * @typedef {object} M3uPlaylist
@@ -38,7 +40,7 @@ export function assertPlaylistSize(byteCount) {
  */
 export async function parseM3u(bytes, {baseUrl} = {}) {
   assertPlaylistSize(bytes.length);
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer(SLICE_MS);
   const reader = new M3uReader(baseUrl);
   for (const text of decodeBlocks(bytes)) {
     reader.pushText(text);
@@ -59,7 +61,7 @@ export async function parseM3u(bytes, {baseUrl} = {}) {
  * @throws {FormatError} As `parseM3u`.
  */
 export async function parseM3uStream(chunks, {baseUrl} = {}) {
-  const yieldIfDue = createTimeSlicer();
+  const yieldIfDue = createTimeSlicer(SLICE_MS);
   const checkingReader = new M3uReader(baseUrl);
   const receivedChunks = [];
   let byteCount = 0;

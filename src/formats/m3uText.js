@@ -2,7 +2,7 @@ import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {concatBytes, splitBytes} from '../utils/byteChunks.js';
 import {decodeText, detectEncoding} from './decodeText.js';
 
-export const BLOCK_BYTES = 128 * 1024;
+export const BLOCK_BYTES = 32 * 1024;
 
 const MAX_SAMPLE_BYTES = 256;
 const MAX_SAMPLED_BYTES = 1024 * 1024;
