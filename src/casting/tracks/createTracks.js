@@ -12,6 +12,7 @@ import {
 export const MAX_OFFSET_SEC = 10;
 const OFFSET_DEBOUNCE_MS = 600;
 const INPUT_NAMES = ['item', 'load', 'selection', 'tracks', 'capabilities'];
+const REPLACEMENT_CHARACTER = '\uFFFD';
 const INVALID_FILE_MESSAGE = 'Invalid subtitle file';
 
 /** Subtitles, audio tracks and quality of the current item. */
@@ -58,6 +59,12 @@ export function createTracks(dependencies) {
     } catch {
       showError(INVALID_FILE_MESSAGE, 'Choose an SRT or VTT file.');
       return;
+    }
+    if (source.vttText.includes(REPLACEMENT_CHARACTER)) {
+      showError(
+        "Some letters in these subtitles couldn't be read",
+        'Choose their language under Style, Text encoding.',
+      );
     }
     const {subtitleSources} = machine.getState().selection;
     await changeSelection({

@@ -94,6 +94,12 @@ describe('a subtitle file', () => {
     expect(getLoadCount(app)).toBe(1);
   });
 
+  test('with undecodable bytes raises a notice about its encoding', async () => {
+    const app = await startPlaying();
+    await pickFile(app, `${SRT}\uFFFD`);
+    expect(app.getLastNotice().detail).toMatch(/Text encoding/);
+  });
+
   test('is decoded again with the chosen encoding', async () => {
     const app = await startPlaying();
     const timing = new TextEncoder().encode('00:00:05,000 --> 00:00:07,000\n');

@@ -159,6 +159,7 @@ export function SubtitleStyleSheet() {
   const origin = subtitleOptions.find(
     ({id}) => id === activeSubtitleId,
   )?.origin;
+  const hasSubtitleText = origin === 'file' || origin === 'page';
 
   return (
     <Sheet title="Subtitle style" hasSliders>
@@ -169,7 +170,7 @@ export function SubtitleStyleSheet() {
         />
         <OffsetControl
           offsetSec={subtitleStyle.offsetSec}
-          disabled={origin !== 'file' && origin !== 'page'}
+          disabled={!hasSubtitleText}
           onChange={offsetSec => tracks.updateSubtitleStyle({offsetSec})}
         />
         {!canStyle && (
@@ -185,7 +186,7 @@ export function SubtitleStyleSheet() {
           onChange={tracks.updateSubtitleStyle}
         />
       </View>
-      {origin === 'file' && (
+      {hasSubtitleText && (
         <EncodingRow
           encoding={state.subtitleEncoding}
           onChange={tracks.setSubtitleEncoding}
