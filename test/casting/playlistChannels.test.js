@@ -27,9 +27,13 @@ function writeHls(response) {
   response.end(`#EXTM3U\n#EXT-X-TARGETDURATION:4\n#EXTINF:4,\n${segmentUrl}\n`);
 }
 
+/** As a live stream does, it sends no Content-Length and never ends. */
 function writeEndlessTs(response) {
-  const timer = setInterval(() => response.write(SEGMENT), 10);
-  response.on('close', () => clearInterval(timer));
+  response.write(SEGMENT, error => {
+    if (!error) {
+      setImmediate(writeEndlessTs, response);
+    }
+  });
 }
 
 async function castChannel(url) {

@@ -175,7 +175,11 @@ export function createNodeHttpServer({resolveFilePath = fileURLToPath} = {}) {
       exchanges.get(requestId)?.response.end();
     },
     async abortResponse(requestId) {
-      exchanges.get(requestId)?.response.socket?.resetAndDestroy();
+      const socket = exchanges.get(requestId)?.response.socket;
+      // Resetting a socket that is shutting down keeps Node from ever exiting.
+      if (socket?.writable) {
+        socket.resetAndDestroy();
+      }
     },
 
     requests,
