@@ -73,6 +73,22 @@ export const scenes = {
     await openRemote(page, track, 61);
   },
 
+  async photo({page}) {
+    const uri = new URL('/site/art/dunes.jpg', page.url()).href;
+    const fields = {
+      source: 'local',
+      kind: 'photo',
+      mimeType: 'image/jpeg',
+      uri,
+      durationSec: null,
+    };
+    await page.evaluate(
+      item => window.beamlet.services.casting.queue.addItems([item]),
+      createSampleItem(page, 'meadow', fields),
+    );
+    await openRemote(page, createSampleItem(page, 'dunes', fields));
+  },
+
   async limitedTv({page}) {
     await page.evaluate(() => {
       window.beamlet.platform.canRunInBackground = false;

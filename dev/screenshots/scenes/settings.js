@@ -31,6 +31,15 @@ export const scenes = {
     await pressButton(page, 'Clear selected');
   },
 
+  async renderError({page}) {
+    await page.evaluate(() => {
+      // React logs the error that the boundary catches.
+      console.error = () => {};
+      window.beamlet.services.settings.store.setState({searchEngine: 'none'});
+    });
+    await selectTab(page, 'Settings');
+  },
+
   async unreadableData({page}) {
     await page.evaluate(() => localStorage.setItem('beamlet:settings', '{'));
     await page.reload();

@@ -31,7 +31,7 @@ const HEADING_BY_STATE = {
   error: 'Connected to',
 };
 // The height of everything but the art, at the default text size.
-const CONTROLS_HEIGHT = 545;
+const CONTROLS_HEIGHT_BY_KIND = {video: 545, audio: 545, photo: 330};
 const MIN_ART_HEIGHT = 120;
 
 function RemoteHeader() {
@@ -65,6 +65,7 @@ function RemoteHeader() {
 function RemoteControls({item, style}) {
   const {session} = useServices().casting;
   const {title} = useVisibleItem(item);
+  const isPhoto = item.kind === 'photo';
   return (
     <View style={[styles.controls, style]}>
       <View>
@@ -79,15 +80,11 @@ function RemoteControls({item, style}) {
         </AppText>
       </View>
       <SessionBanners />
-      {item.kind !== 'photo' && (
-        <>
-          <SeekBar />
-          <TransportControls />
-          <VolumeControl />
-          <OptionTiles isMusic={item.kind === 'audio'} />
-          <NextItemCard />
-        </>
-      )}
+      {!isPhoto && <SeekBar />}
+      <TransportControls isPhoto={isPhoto} />
+      {!isPhoto && <VolumeControl />}
+      {!isPhoto && <OptionTiles isMusic={item.kind === 'audio'} />}
+      <NextItemCard />
       <Button
         variant="text"
         label="Stop casting"
@@ -107,8 +104,8 @@ function RemoteContent({item}) {
   const freeHeight = height - insets.top - insets.bottom;
   const maxArtHeight = isLandscape
     ? freeHeight - 100
-    : Math.max(MIN_ART_HEIGHT, freeHeight - CONTROLS_HEIGHT);
-  const aspectRatio = item.kind === 'audio' ? 1 : 16 / 9;
+    : Math.max(MIN_ART_HEIGHT, freeHeight - CONTROLS_HEIGHT_BY_KIND[item.kind]);
+  const aspectRatio = item.kind === 'video' ? 16 / 9 : 1;
   const artWidth = Math.min(maxArtWidth, maxArtHeight * aspectRatio);
 
   return (

@@ -4,24 +4,11 @@ import {PlayPauseButton} from '../../components/PlayPauseButton.jsx';
 import {useServices} from '../../context/ServicesContext.js';
 import {selectCanSeek, useSession} from '../../hooks/useSession.js';
 
-export function TransportControls() {
+function TimelineButtons() {
   const {session} = useServices().casting;
   const canSeek = useSession(selectCanSeek);
-  const {hasNext, hasPrevious, isChannel} = useSession(state => ({
-    hasNext: state.hasNext,
-    hasPrevious: state.hasPrevious,
-    isChannel: state.item?.source === 'playlist',
-  }));
-
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon="play-skip-back"
-        label={isChannel ? 'Previous channel' : 'Previous'}
-        size={24}
-        disabled={!hasPrevious}
-        onPress={() => session.playPrevious()}
-      />
+    <>
       <IconButton
         icon="replay-10"
         label="Back 10 seconds"
@@ -44,6 +31,29 @@ export function TransportControls() {
         disabled={!canSeek}
         onPress={() => session.skip(10)}
       />
+    </>
+  );
+}
+
+/** @param {{isPhoto: boolean}} props A photo has only previous and next. */
+export function TransportControls({isPhoto}) {
+  const {session} = useServices().casting;
+  const {hasNext, hasPrevious, isChannel} = useSession(state => ({
+    hasNext: state.hasNext,
+    hasPrevious: state.hasPrevious,
+    isChannel: state.item?.source === 'playlist',
+  }));
+
+  return (
+    <View style={[styles.row, isPhoto && styles.photoRow]}>
+      <IconButton
+        icon="play-skip-back"
+        label={isChannel ? 'Previous channel' : 'Previous'}
+        size={24}
+        disabled={!hasPrevious}
+        onPress={() => session.playPrevious()}
+      />
+      {!isPhoto && <TimelineButtons />}
       <IconButton
         icon="play-skip-forward"
         label={isChannel ? 'Next channel' : 'Next'}
@@ -62,4 +72,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginHorizontal: -10,
   },
+  photoRow: {justifyContent: 'space-evenly'},
 });
