@@ -2,6 +2,7 @@ import {View, useWindowDimensions} from 'react-native';
 import {Artwork} from '../../components/Artwork.jsx';
 import {Icon} from '../../components/Icon.jsx';
 import {IconButton} from '../../components/IconButton.jsx';
+import {MoreButton} from '../../components/MoreButton.jsx';
 import {ListRow} from '../../components/ListRow.jsx';
 import {useSheets} from '../../context/SheetContext.jsx';
 import {createThemedStyles} from '../../context/ThemeContext.jsx';
@@ -68,12 +69,7 @@ export function VideoRow({video, closeSheet}) {
               onPress={() => castVideo()}
             />
           )}
-          <IconButton
-            icon="ellipsis-vertical"
-            label={`More options for ${video.title}`}
-            size={18}
-            onPress={openMenu}
-          />
+          <MoreButton name={video.title} onPress={openMenu} />
         </>
       }
     />

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText.jsx';
 import {Artwork} from '../../components/Artwork.jsx';
 import {Icon} from '../../components/Icon.jsx';
-import {IconButton} from '../../components/IconButton.jsx';
+import {MoreButton} from '../../components/MoreButton.jsx';
 import {ListRow} from '../../components/ListRow.jsx';
 import {getAssetTitle} from '../../media/mediaItems.js';
 import {radius} from '../../theme/tokens.js';
@@ -55,15 +55,7 @@ export function TrackRow({track, trackNumber, onCast}) {
         )
       }
       trailingIcon={isOnTv && !trackNumber ? 'volume-high' : undefined}
-      trailing={
-        <IconButton
-          icon="ellipsis-vertical"
-          label={`More options for ${title}`}
-          size={18}
-          color="textSecondary"
-          onPress={openMenu}
-        />
-      }
+      trailing={<MoreButton name={title} onPress={openMenu} />}
       onPress={onCast}
       onLongPress={openMenu}
     />

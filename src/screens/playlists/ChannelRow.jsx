@@ -10,7 +10,7 @@ import {getProgrammeProgress} from '../../playlists/guide/programmes.js';
 import {getProgrammeTitle} from '../../playlists/playlistLabels.js';
 import {joinDetails} from '../../utils/formatText.js';
 import {ChannelLogo} from './ChannelLogo.jsx';
-import {MoreButton} from './MoreButton.jsx';
+import {MoreButton} from '../../components/MoreButton.jsx';
 
 function getSubtitle({channel, programme, isLocked}) {
   if (isLocked) {

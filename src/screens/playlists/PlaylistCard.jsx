@@ -15,7 +15,7 @@ import {
 } from '../../playlists/playlistLabels.js';
 import {MIN_TOUCH_SIZE, radius, space} from '../../theme/tokens.js';
 import {formatCount, joinDetails} from '../../utils/formatText.js';
-import {MoreButton} from './MoreButton.jsx';
+import {MoreButton} from '../../components/MoreButton.jsx';
 import {RefreshStatus} from './RefreshStatus.jsx';
 import {usePlaylistActions} from './usePlaylistActions.js';
 

@@ -1,4 +1,4 @@
-import {IconButton} from '../../components/IconButton.jsx';
+import {IconButton} from './IconButton.jsx';
 
 /** @param {{name: string, onPress: () => void}} props `name` is the row's title. */
 export function MoreButton({name, onPress}) {
