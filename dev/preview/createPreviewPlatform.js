@@ -1,3 +1,4 @@
+import {toHex} from '@exodus/bytes/hex.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createFakeBrowserEngine} from '../fakes/fakeBrowserEngine.js';
 import {createFakeDevice} from '../fakes/fakeDevice.js';
@@ -28,9 +29,7 @@ const browserCrypto = {
   async computeSha256(text) {
     const bytes = new TextEncoder().encode(text);
     const digest = await crypto.subtle.digest('SHA-256', bytes);
-    return [...new Uint8Array(digest)]
-      .map(byte => byte.toString(16).padStart(2, '0'))
-      .join('');
+    return toHex(new Uint8Array(digest));
   },
 };
 

@@ -1,8 +1,7 @@
 import {decodeHostLabels} from './internationalHosts.js';
+import {removeAccents} from '../utils/removeAccents.js';
 
 const URL_PREFIX = /^https?:\/\/(www\.)?/;
-const NON_ASCII = /[\u0080-\uffff]/;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // Older matches are too stale to be ranked first.
 const MAX_RANKED_MATCH_COUNT = 1000;
 
@@ -10,9 +9,7 @@ function foldText(text) {
   const lowerCaseText = decodeHostLabels(
     text.toLowerCase().replace(URL_PREFIX, ''),
   );
-  return NON_ASCII.test(lowerCaseText)
-    ? lowerCaseText.normalize('NFD').replace(COMBINING_MARKS, '')
-    : lowerCaseText;
+  return removeAccents(lowerCaseText);
 }
 
 /**

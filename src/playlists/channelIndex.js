@@ -1,17 +1,13 @@
 import {forEachSliced} from '../utils/forEachSliced.js';
 import {getCategoryNames} from './groups.js';
 import {findLockedGroups, getLockedIds} from './parentalLock/lockRules.js';
+import {removeAccents} from '../utils/removeAccents.js';
 
-const NON_ASCII = /[^ -~]/;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const PLAYABLE_URL = /^https?:/i;
 
 /** @returns {string} `text` in lowercase and without accents. */
 export function foldText(text) {
-  const lowercase = text.toLowerCase();
-  return NON_ASCII.test(lowercase)
-    ? lowercase.normalize('NFD').replace(COMBINING_MARKS, '')
-    : lowercase;
+  return removeAccents(text.toLowerCase());
 }
 
 /** No TV can open `rtmp:`, `rtsp:`, `udp:` and the like. */

@@ -1,21 +1,10 @@
-import {formatCount} from '../utils/formatText.js';
+import {formatCount, formatTimeOfDay} from '../utils/formatText.js';
 import {getDisplayHost} from '../utils/urls.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const NAME_BY_DAY_OFFSET = {'-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
 
-// Created on first use, which keeps it out of start-up.
-let timeFormat = null;
-
 const getLocalMidnight = timeMs => new Date(timeMs).setHours(0, 0, 0, 0);
-
-export function formatTimeOfDay(timeMs) {
-  timeFormat ??= new Intl.DateTimeFormat(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-  return timeFormat.format(timeMs);
-}
 
 /** @returns {string} Such as `Today`, `Tomorrow` or `9 Jan`. */
 export function formatDay(timeMs, nowMs) {

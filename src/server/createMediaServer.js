@@ -1,3 +1,4 @@
+import {toHex} from '@exodus/bytes/hex.js';
 import {createExchange} from './createExchange.js';
 import {createListener} from './createListener.js';
 import {DeliveryError} from './DeliveryError.js';
@@ -66,9 +67,7 @@ export function createMediaServer({platform}) {
   let unsubscribeFromRequests = null;
 
   function createToken() {
-    return Array.from(platform.crypto.getRandomBytes(TOKEN_BYTES), byte =>
-      byte.toString(16).padStart(2, '0'),
-    ).join('');
+    return toHex(platform.crypto.getRandomBytes(TOKEN_BYTES));
   }
 
   function routeExchange(exchange) {

@@ -46,3 +46,18 @@ export function formatCount(count, noun) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+// Created on first use, which keeps it out of start-up.
+let timeFormat = null;
+
+/**
+ * @param {number} timeMs
+ * @returns {string} The time of day in the phone's format.
+ */
+export function formatTimeOfDay(timeMs) {
+  timeFormat ??= new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return timeFormat.format(timeMs);
+}

@@ -3,13 +3,9 @@ import {AppText} from '../../components/AppText.jsx';
 import {ItemArtwork} from '../../components/ItemArtwork.jsx';
 import {useSession} from '../../hooks/useSession.js';
 import {space} from '../../theme/tokens.js';
+import {addOpacity} from '../../utils/addOpacity.js';
 
 const BASE_FONT_SIZE = 16;
-
-const toHexAlpha = opacity =>
-  Math.round(opacity * 255)
-    .toString(16)
-    .padStart(2, '0');
 
 /**
  * A line of subtitles over the current item's art.
@@ -34,7 +30,7 @@ export function SubtitlePreview({text, subtitleStyle}) {
             fontSize,
             lineHeight: fontSize * 1.3,
             color,
-            backgroundColor: bgColor + toHexAlpha(bgOpacity),
+            backgroundColor: addOpacity(bgColor, bgOpacity),
           },
         ]}>
         {text ?? 'Subtitles look like this'}

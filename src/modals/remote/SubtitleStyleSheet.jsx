@@ -45,7 +45,6 @@ function formatOffset(offsetSec) {
 }
 
 function OffsetControl({offsetSec, disabled, onChange}) {
-  const setOffset = value => onChange(Math.round(value * 10) / 10);
   const stepProps = {size: 18, diameter: 34, background: 'fill'};
   return (
     <LabelledControl
@@ -60,7 +59,7 @@ function OffsetControl({offsetSec, disabled, onChange}) {
           icon="remove"
           label="Show subtitles earlier"
           disabled={disabled || offsetSec <= -MAX_OFFSET_SEC}
-          onPress={() => setOffset(offsetSec - OFFSET_STEP_SEC)}
+          onPress={() => onChange(offsetSec - OFFSET_STEP_SEC)}
           {...stepProps}
         />
         <Slider
@@ -70,14 +69,14 @@ function OffsetControl({offsetSec, disabled, onChange}) {
           maximumValue={MAX_OFFSET_SEC}
           step={OFFSET_STEP_SEC}
           value={offsetSec}
-          onValueChange={setOffset}
+          onValueChange={onChange}
           style={styles.fill}
         />
         <IconButton
           icon="add"
           label="Show subtitles later"
           disabled={disabled || offsetSec >= MAX_OFFSET_SEC}
-          onPress={() => setOffset(offsetSec + OFFSET_STEP_SEC)}
+          onPress={() => onChange(offsetSec + OFFSET_STEP_SEC)}
           {...stepProps}
         />
       </View>

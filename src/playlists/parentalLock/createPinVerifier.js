@@ -1,3 +1,5 @@
+import {toHex} from '@exodus/bytes/hex.js';
+
 export const PIN_LENGTH = 4;
 export const MAX_ATTEMPT_COUNT = 5;
 const LOCKOUT_MS = 60_000;
@@ -11,9 +13,6 @@ const isValidPinRecord = record =>
   typeof record.hash === 'string' &&
   Number.isInteger(record.failedAttemptCount) &&
   Number.isFinite(record.lockoutEndsAt);
-
-const encodeHex = bytes =>
-  Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
 
 /**
  * Keeps the PIN's salted hash and counts wrong attempts. Publishes `hasPin`,
@@ -70,7 +69,7 @@ export function createPinVerifier({store, storage, crypto}) {
     },
 
     async savePin(pin) {
-      const salt = encodeHex(crypto.getRandomBytes(SALT_BYTE_COUNT));
+      const salt = toHex(crypto.getRandomBytes(SALT_BYTE_COUNT));
       credential = {salt, hash: await computeHash(salt, pin)};
       await saveFailures(NO_FAILURES);
       store.setState({hasPin: true});

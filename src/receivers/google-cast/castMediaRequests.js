@@ -1,3 +1,4 @@
+import {addOpacity} from '../../utils/addOpacity.js';
 import {parseHttpUrl} from '../../utils/urls.js';
 import {ReceiverError} from '../ReceiverError.js';
 import {EXTERNAL_TRACK_ID} from './castProtocol.js';
@@ -36,13 +37,10 @@ function getStreamType({kind, isLive}) {
  * @returns {object} A Cast `TextTrackStyle`.
  */
 export function createTextTrackStyle({sizePct, color, bgColor, bgOpacity}) {
-  const bgAlpha = Math.round(bgOpacity * 255)
-    .toString(16)
-    .padStart(2, '0');
   return {
     fontScale: sizePct / 100,
     foregroundColor: `${color}FF`.toUpperCase(),
-    backgroundColor: `${bgColor}${bgAlpha}`.toUpperCase(),
+    backgroundColor: addOpacity(bgColor, bgOpacity).toUpperCase(),
     // Keeps the text legible on a transparent background.
     edgeType: 'DROP_SHADOW',
     edgeColor: '#000000FF',

@@ -1,6 +1,6 @@
 import {useServices} from '../../context/ServicesContext.js';
-import {formatCount} from '../../utils/formatText.js';
-import {formatDay, formatTimeOfDay} from './pageLabels.js';
+import {formatCount, formatTimeOfDay} from '../../utils/formatText.js';
+import {formatDay} from './pageLabels.js';
 import {PageListScreen} from './PageListScreen.jsx';
 import {useHistory} from './useHistory.js';
 

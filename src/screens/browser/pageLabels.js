@@ -38,11 +38,3 @@ export function formatDay(timeMs, nowMs) {
     year: date.getFullYear() === today.getFullYear() ? undefined : 'numeric',
   });
 }
-
-/** @returns {string} The time of day in the phone's format. */
-export function formatTimeOfDay(timeMs) {
-  return new Date(timeMs).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-}

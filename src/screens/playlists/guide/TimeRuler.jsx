@@ -2,10 +2,10 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText.jsx';
 import {createThemedStyles} from '../../../context/ThemeContext.jsx';
-import {formatTimeOfDay} from '../../../playlists/playlistLabels.js';
 import {MAX_BAR_FONT_SCALE, radius} from '../../../theme/tokens.js';
 import {PinnedColumn} from './PinnedColumn.jsx';
 import {CHANNEL_COLUMN_WIDTH, TICK_WIDTH} from './timeline.js';
+import {formatTimeOfDay} from '../../../utils/formatText.js';
 
 const MARKER_SIZE = 8;
 
