@@ -3,34 +3,47 @@
 import {mkdirSync, renameSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {buildSync} from 'esbuild';
+import {minify_sync as minifySync} from 'terser';
 
-const ENTRY_FILE_BY_EXPORT_NAME = {
-  DETECTION_SOURCE: 'startDetection.js',
-  FIND_IN_PAGE_SOURCE: 'findInPage.js',
-  PAUSE_MEDIA_SOURCE: 'pauseMedia.js',
+// Each entry function is exported by the file of the same name.
+const ENTRY_FUNCTION_BY_EXPORT_NAME = {
+  DETECTION_SOURCE: 'startDetection',
+  FIND_IN_PAGE_SOURCE: 'findInPage',
+  PAUSE_MEDIA_SOURCE: 'pauseMedia',
 };
 const OUTPUT_PATH = 'src/browser/generated/pageScriptSources.js';
 
 // Android 7 updates its WebView up to Chromium 119; 61 allows for stale phones.
 const TARGETS = ['chrome61', 'ios16.4'];
 
-function bundleEntryFile(fileName) {
+/** @returns {string} Statements that call `functionName` with the free variable `scriptArgument`. */
+function bundleEntryFunction(functionName) {
   const {outputFiles} = buildSync({
-    entryPoints: [path.join('src/browser/injected', fileName)],
+    stdin: {
+      contents: `import {${functionName}} from './${functionName}.js';
+        ${functionName}(scriptArgument);`,
+      resolveDir: 'src/browser/injected',
+    },
     bundle: true,
-    format: 'iife',
-    globalName: 'pageScript',
-    minify: true,
+    format: 'esm',
     target: TARGETS,
+    // V8 pre-parses a function expression faster than an arrow function.
+    supported: {arrow: false},
     write: false,
   });
-  return outputFiles[0].text;
+  // Terser inlines a function that has one caller. In parentheses, V8 compiles
+  // it together with that caller instead of parsing it twice.
+  return minifySync(outputFiles[0].text, {
+    toplevel: true,
+    compress: {passes: 3, negate_iife: false},
+    format: {wrap_iife: true, ascii_only: true},
+  }).code;
 }
 
-const moduleText = Object.entries(ENTRY_FILE_BY_EXPORT_NAME)
+const moduleText = Object.entries(ENTRY_FUNCTION_BY_EXPORT_NAME)
   .map(
-    ([exportName, fileName]) =>
-      `export const ${exportName} = ${JSON.stringify(bundleEntryFile(fileName))};\n`,
+    ([exportName, functionName]) =>
+      `export const ${exportName} = ${JSON.stringify(bundleEntryFunction(functionName))};\n`,
   )
   .join('');
 

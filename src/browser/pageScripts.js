@@ -11,9 +11,9 @@ const toLiteral = value =>
     character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 
-// Each bundle declares `pageScript`. iOS needs a serialisable completion value.
-const wrapSource = (source, call) =>
-  `(function(){'use strict';${source}pageScript.${call}})();true;`;
+// Each bundle reads `scriptArgument`. iOS needs a serialisable completion value.
+const wrapSource = (source, scriptArgument = null) =>
+  `(function(scriptArgument){'use strict';${source}})(${toLiteral(scriptArgument)});true;`;
 
 /**
  * The script for document start in every frame. It posts the messages that
@@ -22,7 +22,7 @@ const wrapSource = (source, call) =>
  * @returns {string}
  */
 export function createDetectionScript() {
-  return wrapSource(DETECTION_SOURCE, 'startDetection()');
+  return wrapSource(DETECTION_SOURCE);
 }
 
 /**
@@ -31,7 +31,7 @@ export function createDetectionScript() {
  * @returns {string}
  */
 export function createPauseMediaScript() {
-  return wrapSource(PAUSE_MEDIA_SOURCE, 'pauseMedia()');
+  return wrapSource(PAUSE_MEDIA_SOURCE);
 }
 
 /**
@@ -44,8 +44,5 @@ export function createPauseMediaScript() {
  * @returns {string}
  */
 export function createFindInPageScript({query, step}) {
-  return wrapSource(
-    FIND_IN_PAGE_SOURCE,
-    `findInPage(${toLiteral({query, step})})`,
-  );
+  return wrapSource(FIND_IN_PAGE_SOURCE, {query, step});
 }

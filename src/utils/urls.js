@@ -6,7 +6,8 @@
 export function parseHttpUrl(url, baseUrl) {
   try {
     const parsedUrl = new URL(url, baseUrl);
-    return /^https?:$/.test(parsedUrl.protocol) ? parsedUrl : null;
+    const {protocol} = parsedUrl;
+    return protocol === 'https:' || protocol === 'http:' ? parsedUrl : null;
   } catch {
     return null;
   }

@@ -50,7 +50,7 @@
  * @typedef {object} MediaReport A later report of the same URL overrides the fields that it has.
  * @property {string} url
  * @property {MediaSourceKind} source
- * @property {MediaFormat} [format]
+ * @property {MediaFormat} [format] Defaults to the URL's.
  * @property {boolean} [isLoaded] The page received it.
  * @property {boolean} [hasFailed] The page's player could not load it.
  * @property {boolean} [isProtected]

@@ -19,6 +19,7 @@ const FORMAT_BY_TYPE_PATTERN = [
   [/^video\/(ogg|x-matroska)/i, 'other'],
 ];
 
+const AUDIO_EXTENSION = /\.(mp3|m4a|aac|wav|flac|oga|opus)$/i;
 const SEGMENT_EXTENSION = /\.(ts|m2ts|m4s|m4f|m4a|mp4a|cmf[avt]|fmp4|aac)$/i;
 const SEGMENT_FILE_NAME =
   /(^|[-_.])(init(ialization)?([-_.]|\d)|(seg(ment)?|chunk|frag(ment)?|fileSequence)[-_]?(stream)?\d)/i;
@@ -108,6 +109,14 @@ export function isSegmentUrl(url) {
       SEGMENT_FILE_NAME.test(getFileName(url)) ||
       BYTE_RANGE.test(url.pathname + url.search))
   );
+}
+
+/**
+ * @param {URL} url
+ * @returns {boolean}
+ */
+export function isAudioUrl({pathname}) {
+  return AUDIO_EXTENSION.test(pathname);
 }
 
 /**

@@ -2,16 +2,20 @@ import {createId} from '../../utils/createId.js';
 import {parseHttpUrl} from '../../utils/urls.js';
 import {isBlockedUrl} from '../blocking/blocklist.js';
 import {
+  getFormatFromUrl,
   getRenditionStem,
   getUrlKey,
   isAdOrPlaceholderUrl,
+  isAudioUrl,
 } from './mediaUrls.js';
-import {getSourceRank, mergeReports} from './protocol.js';
+import {getSourceRank, mergeReports, omitAbsentFields} from './protocol.js';
 import {getTitleFromUrl} from './videoTitles.js';
 
 export const MAX_CANDIDATE_COUNT = 120;
 const MAX_EXCLUDED_KEY_COUNT = 2000;
 const MAX_GROUP_COUNT = 8;
+// The fields of a report that determine a candidate's request.
+const REQUEST_FIELDS = ['url', 'frameUrl', 'source', 'format', 'userAgent'];
 
 /**
  * @typedef {import('./detectionTypes.js').MediaReport & {frameUrl?: string, userAgent?: string}} FrameReport
@@ -94,7 +98,9 @@ function evictCandidateFor(page, report) {
   return isReplaceable && page.candidates.delete(weakest.key);
 }
 
-function createCandidate(key, parsedUrl, report) {
+function createCandidate(key, parsedUrl, firstReport) {
+  const format = parsedUrl ? getFormatFromUrl(parsedUrl) : undefined;
+  const report = {...omitAbsentFields({format}), ...firstReport};
   return {
     key,
     renditionStem: getRenditionStem(key),
@@ -119,7 +125,7 @@ function updateCandidate(candidate, update) {
     candidate.groupIds.add(update.groupId);
   }
 
-  const hasRequestChanged = ['url', 'frameUrl', 'source', 'userAgent'].some(
+  const hasRequestChanged = REQUEST_FIELDS.some(
     name => report[name] !== previous[name],
   );
   if (hasRequestChanged) {
@@ -141,7 +147,8 @@ export function addReport(page, report) {
   const key = parsedUrl ? getUrlKey(parsedUrl) : report.url;
   if (
     isExcluded(page, key, report) ||
-    isAdOrPlaceholder(page, parsedUrl, report)
+    isAdOrPlaceholder(page, parsedUrl, report) ||
+    (parsedUrl && isAudioUrl(parsedUrl))
   ) {
     return;
   }

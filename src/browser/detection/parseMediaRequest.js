@@ -1,4 +1,4 @@
-import {getFormatFromUrl, isSegmentUrl} from './mediaUrls.js';
+import {isSegmentUrl} from './mediaUrls.js';
 import {readHeaderValue, readHttpUrl} from './parseMessage.js';
 import {omitAbsentFields} from './protocol.js';
 
@@ -23,7 +23,6 @@ export function parseMediaRequest({url, headers}) {
   return omitAbsentFields({
     url: mediaUrl,
     source: 'request',
-    format: getFormatFromUrl(parsedUrl),
     frameUrl: readHttpUrl(getHeader(headers, 'referer')),
     userAgent: readHeaderValue(getHeader(headers, 'user-agent')),
   });

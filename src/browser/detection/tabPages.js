@@ -28,9 +28,8 @@ function toPageKey(url) {
 function createDocumentPage(url) {
   const page = createPage(toPageKey(url), url);
   const parsedUrl = parseHttpUrl(url);
-  const format = parsedUrl && getFormatFromUrl(parsedUrl);
-  if (format) {
-    addReport(page, {url: url.split('#')[0], source: 'document', format});
+  if (parsedUrl && getFormatFromUrl(parsedUrl)) {
+    addReport(page, {url: url.split('#')[0], source: 'document'});
   }
   return page;
 }

@@ -9,16 +9,15 @@ let retryCount = 0;
 
 function findBridge() {
   // iOS defines ReactNativeWebView in the main frame only.
-  return [
-    window.ReactNativeWebView,
-    window.webkit?.messageHandlers?.ReactNativeWebView,
-  ].find(bridge => typeof bridge?.postMessage === 'function');
+  return typeof window.ReactNativeWebView?.postMessage === 'function'
+    ? window.ReactNativeWebView
+    : window.webkit?.messageHandlers?.ReactNativeWebView;
 }
 
 function flushMessages() {
   const bridge = findBridge();
-  if (bridge) {
-    pendingMessages.splice(0).forEach(data => bridge.postMessage(data));
+  while (bridge && pendingMessages.length > 0) {
+    bridge.postMessage(pendingMessages.shift());
   }
 }
 

@@ -11,6 +11,7 @@ import {
 import {watchNavigation} from './detection/navigation.js';
 import {watchNetwork} from './detection/network.js';
 import {listenForMediaEvents, watchPlayers} from './detection/playerEvents.js';
+import {reportEarlierRequests} from './detection/resourceTiming.js';
 
 const ATTACH_KEY = Symbol.for('beamlet.detection');
 
@@ -22,20 +23,22 @@ function attachListeners() {
 }
 
 function installHooks() {
-  const installers = [
-    isMainFrame() ? watchNavigation : checkAdSlot,
-    watchPlayers,
-    watchShadowRoots,
-    watchNetwork,
-    watchBase64Decoding,
-    watchBlockedWindows,
-    preserveSourceText,
-  ];
-  installers.forEach(install => isolateErrors(install)());
+  if (isMainFrame()) {
+    watchNavigation();
+  } else {
+    checkAdSlot();
+  }
+  watchPlayers();
+  watchShadowRoots();
+  watchNetwork();
+  watchBase64Decoding();
+  watchBlockedWindows();
+  preserveSourceText();
   // Writing a new document erases every listener on the window.
   for (const name of ['open', 'write', 'writeln']) {
     observeMethod(Document.prototype, name, attachListeners);
   }
+  reportEarlierRequests();
 }
 
 /**
@@ -45,7 +48,7 @@ function installHooks() {
 export function startDetection() {
   if (!window[ATTACH_KEY]) {
     Object.defineProperty(window, ATTACH_KEY, {value: attachListeners});
-    installHooks();
+    isolateErrors(installHooks)();
   }
   window[ATTACH_KEY]();
 }

@@ -9,6 +9,7 @@ import {postPageInfo} from './pageInfo.js';
 import {listenForMediaEvents} from './playerEvents.js';
 import {releaseRemovedPlayers} from './players.js';
 import {refreshEarlierFindings} from './reporter.js';
+import {watchUnseenPlayers} from './resourceTiming.js';
 import {observeShadowRoots, walkTrees} from './shadowTrees.js';
 
 // The first scan follows the load event, unless the page takes longer than this.
@@ -38,6 +39,7 @@ function scanDocument() {
   const startMs = performance.now();
   scanTimer = 0;
   postPageInfo();
+  changeObserver ??= new MutationObserver(handleChange);
   changeObserver.observe(document, OBSERVER_OPTIONS);
   walkTrees(document, scanElementSafely, root => {
     changeObserver.observe(root, OBSERVER_OPTIONS);
@@ -59,6 +61,7 @@ function scanDocument() {
 function scanLoadedDocument() {
   scanMediaDocument();
   scanDocument();
+  watchUnseenPlayers();
   scanGlobalVariables();
 }
 
@@ -76,7 +79,7 @@ function scheduleScan(scan, delayMs) {
 
 function handleChange() {
   // One change is enough to know; recording the rest would slow the page.
-  changeObserver.disconnect();
+  changeObserver?.disconnect();
   if (scanTimer === 0) {
     scheduleScan(scanDocument, nextScanAtMs - performance.now());
   }
@@ -84,13 +87,11 @@ function handleChange() {
 
 function handleLoadProgress() {
   const isLoaded = document.readyState === 'complete';
-  postPageInfo();
   scheduleScan(scanLoadedDocument, isLoaded ? 0 : MAX_LOAD_WAIT_MS);
 }
 
 /** Idempotent. Call again when the window gets another document. */
 export function watchDocument() {
-  changeObserver ??= new MutationObserver(handleChange);
   document.addEventListener('readystatechange', handleLoadProgress);
   if (scanTimer === 0) {
     handleLoadProgress();

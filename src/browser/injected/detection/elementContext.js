@@ -3,11 +3,19 @@ import {getFormatFromUrl} from '../../detection/mediaUrls.js';
 import {getFrameUrl, resolveUrl, toTitle} from './frame.js';
 
 const MAX_ANCESTOR_COUNT = 6;
-// Whole class names and ids only: 'has-ads' and 'ad-free' describe content.
+// Matches a line that is one whole lowercase name: 'has-ads' and 'ad-free'
+// describe content.
 const AD_NAME =
-  /^(ima|vast|video|google|jw|vjs)?[-_]?(ads?|advert(isement|ising)?|(pre|mid|post)-?roll|outstream|sponsored|adsbygoogle)([-_]{0,2}(container|slot|unit|wrapper|wrap|player|video|banner|box|frame|iframe|overlay|clip))*([-_/]?\d.*)?$/i;
+  /^(ima|vast|video|google|jw|vjs)?[-_]?(ads?|advert(isement|ising)?|(pre|mid|post)-?roll|outstream|sponsored|adsbygoogle)([-_]{0,2}(container|slot|unit|wrapper|wrap|player|video|banner|box|frame|iframe|overlay|clip))*([-_/]?\d.*)?$/m;
 const AD_BREAK_CLASS =
   /(^|[\s-])(ad-(showing|playing|loading|interrupting)|flag-ads|playing-ad)(\s|$)/;
+// Every match of either pattern contains one of these.
+const AD_SUBSTRINGS = ['ad', 'roll', 'outstream', 'sponsored'];
+
+// The substring search spares most pages from compiling `pattern`.
+const matchesAdPattern = (text, pattern) =>
+  AD_SUBSTRINGS.some(substring => text.includes(substring)) &&
+  pattern.test(text);
 
 function listAncestors(element) {
   const ancestors = [];
@@ -23,19 +31,20 @@ function listAncestors(element) {
   return ancestors;
 }
 
-function isAdElement(element) {
-  const labels = ['id', 'title', 'aria-label'].map(
-    name => element.getAttribute(name) ?? '',
-  );
-  return [...labels, ...element.classList].some(name => AD_NAME.test(name));
-}
+const listNames = element => [
+  element.getAttribute('id'),
+  element.getAttribute('title'),
+  element.getAttribute('aria-label'),
+  ...element.classList,
+];
 
 /**
  * @param {Element} element
  * @returns {boolean}
  */
 export function isInAdSlot(element) {
-  return listAncestors(element).some(isAdElement);
+  const names = [].concat(...listAncestors(element).map(listNames));
+  return matchesAdPattern(names.join('\n').toLowerCase(), AD_NAME);
 }
 
 /**
@@ -43,9 +52,10 @@ export function isInAdSlot(element) {
  * @returns {boolean} Whether its player says that an ad is playing now.
  */
 export function isInAdBreak(element) {
-  return listAncestors(element).some(ancestor =>
-    AD_BREAK_CLASS.test(ancestor.getAttribute('class') ?? ''),
+  const classNames = listAncestors(element).map(ancestor =>
+    ancestor.getAttribute('class'),
   );
+  return matchesAdPattern(classNames.join(' '), AD_BREAK_CLASS);
 }
 
 /**

@@ -19,7 +19,9 @@ export function resolveUrl(url, baseUrl = document.baseURI) {
 
 /** @returns {string | undefined} An `about:` frame has its parent's URL as its base. */
 export function getFrameUrl() {
-  return (resolveUrl(location.href) ?? resolveUrl(document.baseURI))?.href;
+  const hasHttpUrl = location.protocol.startsWith('http');
+  const url = (hasHttpUrl ? location.href : document.baseURI).split('#')[0];
+  return url.length <= MAX_URL_LENGTH ? url : undefined;
 }
 
 /** @returns {boolean} */

@@ -35,7 +35,7 @@ function createObserver(original, onCall, getStateBefore) {
 
 /**
  * Calls `onCall` after each call of a method that does not throw. A value that
- * `onCall` returns replaces the result. A missing method is skipped.
+ * `onCall` returns replaces the result. A missing or read-only method is skipped.
  *
  * @param {object | undefined} owner
  * @param {string} name
@@ -44,7 +44,11 @@ function createObserver(original, onCall, getStateBefore) {
  */
 export function observeMethod(owner, name, onCall, getStateBefore) {
   if (typeof owner?.[name] === 'function') {
-    owner[name] = createObserver(owner[name], onCall, getStateBefore);
+    Reflect.set(
+      owner,
+      name,
+      createObserver(owner[name], onCall, getStateBefore),
+    );
   }
 }
 
@@ -69,7 +73,7 @@ export function preserveSourceText() {
  */
 export function observeSetter(owner, name, onCall) {
   const {set} = Object.getOwnPropertyDescriptor(owner, name);
-  Object.defineProperty(owner, name, {set: createObserver(set, onCall)});
+  Reflect.defineProperty(owner, name, {set: createObserver(set, onCall)});
 }
 
 /**

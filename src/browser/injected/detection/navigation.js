@@ -1,27 +1,31 @@
 // Follows the navigations that keep the main frame's document.
 import {getPageKey} from '../../detection/mediaUrls.js';
 import {hasStrongEvidence} from '../../detection/protocol.js';
+import {inspectDeferredVideos} from './earlyReports.js';
 import {sendCommandToFrames} from './frameTree.js';
 import {isolateErrors, observeMethod} from './hooks.js';
-import {announcePage} from './pageInfo.js';
+import {announcePage, postPageInfo} from './pageInfo.js';
 import {forgetFetchedSubtitles} from './players.js';
 import {restartReports} from './reporter.js';
 
 // The longest time from a tap to the URL change that it causes.
 const ROUTE_LOAD_MS = 3000;
 
-let pageKey = '';
+let pageUrl = '';
 let lastClickAtMs = -Infinity;
 
 function startPage({isNewRoute}, belongsToNewRoute) {
-  pageKey = getPageKey(location);
+  pageUrl = location.href;
   announcePage({isNewRoute});
+  postPageInfo();
+  // Only an inspected video is tracked across routes.
+  inspectDeferredVideos();
   restartReports(belongsToNewRoute);
   sendCommandToFrames('pageChanged');
 }
 
 function checkLocation({isReplaced}) {
-  if (getPageKey(location) === pageKey) {
+  if (getPageKey(location) === getPageKey(new URL(pageUrl))) {
     return;
   }
   // A router may load a route's data before it changes the URL, and a page may
@@ -48,7 +52,7 @@ const handleTraversal = isolateErrors(() => {
 });
 
 export function watchNavigation() {
-  pageKey = getPageKey(location);
+  pageUrl = location.href;
   announcePage({isNewRoute: false});
 
   observeMethod(History.prototype, 'pushState', () =>

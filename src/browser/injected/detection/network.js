@@ -3,7 +3,6 @@ import {getFormatFromUrl, isManifestFormat} from '../../detection/mediaUrls.js';
 import {getXhrText, readStreamText} from './bodyText.js';
 import {resolveUrl} from './frame.js';
 import {isolateErrors, observeMethod, runLater} from './hooks.js';
-import {loadByVideo} from './playerLoads.js';
 import {reportMedia} from './reporter.js';
 import {
   inspectBody,
@@ -40,8 +39,12 @@ function startRequest(method, url) {
   };
 }
 
-/** Reports a URL whose response the script cannot see, for the app to probe. */
-function reportUrlToProbe(url) {
+/**
+ * Reports a URL whose response the script cannot see, for the app to probe.
+ *
+ * @param {URL} url
+ */
+export function reportUrlToProbe(url) {
   const format = getFormatFromUrl(url);
   if (
     format &&
@@ -152,29 +155,7 @@ function observeXhrOpen({receiver: xhr, args: [method, url]}) {
   xhr.addEventListener('progress', handleXhrProgress, true);
 }
 
-/** Covers requests made before a late injection, and players out of reach. */
-function watchResourceTiming() {
-  const inspectEntry = ({name, responseStatus}) => {
-    const url = resolveUrl(name);
-    if (url && !(responseStatus >= 400)) {
-      reportUrlToProbe(url);
-    }
-  };
-  performance.getEntriesByType('resource').forEach(inspectEntry);
-  new PerformanceObserver(
-    isolateErrors(entries =>
-      entries
-        .getEntries()
-        .filter(
-          entry => entry.initiatorType === 'video' && loadByVideo.size === 0,
-        )
-        .forEach(inspectEntry),
-    ),
-  ).observe({entryTypes: ['resource']});
-}
-
 export function watchNetwork() {
   observeMethod(window, 'fetch', observeFetch);
   observeMethod(XMLHttpRequest.prototype, 'open', observeXhrOpen);
-  watchResourceTiming();
 }

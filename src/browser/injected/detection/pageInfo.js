@@ -1,7 +1,7 @@
 // Tells the app which page the following reports belong to.
 import {createId} from '../../../utils/createId.js';
 import {postToApp} from '../bridge.js';
-import {isMainFrame, resolveUrl, toTitle} from './frame.js';
+import {resolveUrl, toTitle} from './frame.js';
 import {getMetaContent} from './markup.js';
 
 let page = null;
@@ -39,7 +39,6 @@ export function postPageInfo() {
   }
   metadata = readMetadata();
   const message = {
-    type: 'page',
     ...page,
     title: getFreshValue('title'),
     imageUrl: getFreshValue('imageUrl'),
@@ -53,11 +52,13 @@ export function postPageInfo() {
   postDocumentTitle();
 }
 
-/** @param {{isNewRoute: boolean}} options */
+/**
+ * Posts the identity of the main frame's page, without its metadata.
+ *
+ * @param {{isNewRoute: boolean}} options
+ */
 export function announcePage({isNewRoute}) {
-  if (isMainFrame()) {
-    page = {pageId: createId(), pageUrl: location.href};
-    staleMetadata = isNewRoute ? metadata : staleMetadata;
-    postPageInfo();
-  }
+  page = {type: 'page', pageId: createId(), pageUrl: location.href};
+  staleMetadata = isNewRoute ? metadata : staleMetadata;
+  postToApp(page);
 }

@@ -6,8 +6,6 @@ import {
 import {MAX_LIST_LENGTH} from '../../detection/protocol.js';
 import {resolveUrl, toTitle} from './frame.js';
 
-const AUDIO_FILE = /\.(mp3|m4a|aac|wav|flac|oga|opus)$/i;
-
 const listChildren = (video, name) =>
   Array.from(video.children).filter(child => child.localName === name);
 
@@ -47,12 +45,7 @@ export function listSources(video) {
     !ownUrl || children.some(({url}) => url?.href === ownUrl.href);
 
   return (usesChildren ? children : [{url: ownUrl}])
-    .filter(
-      ({url, type}) =>
-        url &&
-        !AUDIO_FILE.test(url.pathname) &&
-        !/^audio\/(?!.*mpegurl)/.test(type),
-    )
+    .filter(({url, type}) => url && !/^audio\/(?!.*mpegurl)/.test(type))
     .map(({url, type, height}) => ({
       url: url.href,
       format: getFormatFromType(type) ?? getFormatFromUrl(url),

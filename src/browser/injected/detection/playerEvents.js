@@ -1,5 +1,10 @@
 // Finds video elements through their events, which cost nothing on a page that
 // has none, however much it changes.
+import {
+  deferInspectionIfPossible,
+  isInspectionDeferred,
+  reportVideoEarly,
+} from './earlyReports.js';
 import {isolateErrors, observeMethod, observeSetter} from './hooks.js';
 import {loadByVideo} from './playerLoads.js';
 import {inspectVideo, markProtected} from './players.js';
@@ -24,10 +29,15 @@ const handleMediaEvent = isolateErrors(({type, target}) => {
   if (video?.localName !== 'video') {
     return;
   }
+  if (type === 'loadstart') {
+    deferInspectionIfPossible(video);
+  }
   if (DRM_EVENTS.includes(type)) {
     markProtected(video);
-  } else {
+  } else if (type === 'error' || !isInspectionDeferred(video)) {
     inspectVideo(video);
+  } else if (type === 'loadstart' || type === 'loadedmetadata') {
+    reportVideoEarly(video);
   }
   if (type === 'loadstart') {
     refreshEarlierFindings();

@@ -6,6 +6,7 @@ import {findPossibleStreams, isCurrentStream} from './streams.js';
  * @typedef {object} Load
  * @property {string} id
  * @property {string[]} urls The element's alternative sources.
+ * @property {string | null} deferredUrl The element's `currentSrc` while its first inspection is deferred.
  * @property {'none' | 'suspected' | 'confirmed'} adState
  * @property {boolean} isProtected
  * @property {import('./streams.js').Stream | null} stream What a `blob:` plays.
@@ -14,6 +15,18 @@ import {findPossibleStreams, isCurrentStream} from './streams.js';
 
 /** @type {Map<HTMLVideoElement, Load>} In order of loading. */
 export const loadByVideo = new Map();
+const playerByVideo = new WeakMap();
+
+/**
+ * @param {HTMLVideoElement} video
+ * @returns {{id: string, displayArea?: number}} The state that outlasts its loads.
+ */
+export function getPlayer(video) {
+  if (!playerByVideo.has(video)) {
+    playerByVideo.set(video, {id: createId()});
+  }
+  return playerByVideo.get(video);
+}
 
 /**
  * @param {string} url
@@ -30,11 +43,13 @@ export function updateLoad(video, urls) {
   const previous = loadByVideo.get(video);
   if (previous?.urls.some(url => urls.includes(url))) {
     previous.urls = urls;
+    previous.deferredUrl = null;
     return {load: previous, isNew: false};
   }
   const load = {
     id: createId(),
     urls,
+    deferredUrl: null,
     adState: 'none',
     isProtected: false,
     stream: null,

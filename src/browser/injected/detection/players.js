@@ -1,5 +1,4 @@
 // Reports what each video element plays.
-import {createId} from '../../../utils/createId.js';
 import {getFileName, isManifestFormat} from '../../detection/mediaUrls.js';
 import {MAX_LIST_LENGTH} from '../../detection/protocol.js';
 import {
@@ -20,6 +19,7 @@ import {
 } from './playerDetails.js';
 import {
   assignStream,
+  getPlayer,
   isBlobUrl,
   loadByVideo,
   updateLoad,
@@ -29,8 +29,6 @@ import {excludeMedia, reportMedia, withdrawMedia} from './reporter.js';
 // Time for the stream behind a `blob:` to show up before it is called protected.
 const BLOB_GRACE_MS = 1000;
 
-/** @type {WeakMap<HTMLVideoElement, {id: string, displayArea?: number}>} */
-const playerByVideo = new WeakMap();
 const fetchedSubtitleTracks = [];
 let sizeObserver = null;
 
@@ -38,7 +36,7 @@ const listVideos = () => [...loadByVideo.keys()];
 
 function handleSizes(entries) {
   for (const {target, boundingClientRect} of entries) {
-    const player = playerByVideo.get(target);
+    const player = getPlayer(target);
     const displayArea = Math.round(
       boundingClientRect.width * boundingClientRect.height,
     );
@@ -57,11 +55,8 @@ function requestSize(video) {
 }
 
 function describePlayer(video, load) {
-  if (!playerByVideo.has(video)) {
-    playerByVideo.set(video, {id: createId()});
-  }
   requestSize(video);
-  const {id, displayArea} = playerByVideo.get(video);
+  const {id, displayArea} = getPlayer(video);
   const ownTracks = listSubtitleTracks(video);
   const usesFetchedTracks = ownTracks.length === 0 && loadByVideo.size === 1;
   const tracks = usesFetchedTracks ? [...fetchedSubtitleTracks] : ownTracks;

@@ -1,5 +1,5 @@
 // Remembers this frame's findings, and posts each only when it changes.
-import {getUrlKey, isAdOrPlaceholderUrl} from '../../detection/mediaUrls.js';
+import {getUrlKey} from '../../detection/mediaUrls.js';
 import {
   hasStrongEvidence,
   mergeReports,
@@ -55,11 +55,6 @@ function postIfChanged(finding, key) {
   }
 }
 
-function isAdOrPlaceholder({url, source}) {
-  const parsedUrl = source === 'document' ? null : resolveUrl(url);
-  return parsedUrl !== null && isAdOrPlaceholderUrl(parsedUrl);
-}
-
 /** Makes room, if need be, by forgetting a finding that is no longer listed. */
 function reserveFinding(report) {
   const maxCount = hasStrongEvidence(report)
@@ -83,9 +78,7 @@ export function reportMedia(report, isPresent) {
     excludeMedia([report.url]);
   }
   const isRejected =
-    excludedKeys.has(key) ||
-    isAdOrPlaceholder(report) ||
-    !(findings.has(key) || reserveFinding(report));
+    excludedKeys.has(key) || !(findings.has(key) || reserveFinding(report));
   if (isRejected) {
     return;
   }

@@ -1,0 +1,64 @@
+// Lists a video while its page loads. The first full inspection compiles much
+// of this script, so it is deferred to the scan that follows the load.
+import {isInAdBreak, isInAdSlot} from './elementContext.js';
+import {isMainFrame} from './frame.js';
+import {runLater} from './hooks.js';
+import {queueReport} from './outbox.js';
+import {getPlaybackState, isDecorative} from './playerDetails.js';
+import {getPlayer, loadByVideo, updateLoad} from './playerLoads.js';
+import {inspectVideo} from './players.js';
+
+const MAX_DEFERRAL_MS = 1000;
+
+const isPageLoading = () => document.readyState !== 'complete';
+
+export function inspectDeferredVideos() {
+  [...loadByVideo.keys()]
+    .filter(video => loadByVideo.get(video).deferredUrl)
+    .forEach(video => inspectVideo(video));
+}
+
+/**
+ * Defers the inspection of an element's first load, if it needs no inspection
+ * to be listed: it has an HTTP(S) URL and nothing marks it as an ad.
+ *
+ * @param {HTMLVideoElement} video Has just fired `loadstart`.
+ */
+export function deferInspectionIfPossible(video) {
+  const canDefer =
+    isPageLoading() &&
+    isMainFrame() &&
+    video.isConnected &&
+    !loadByVideo.has(video) &&
+    video.currentSrc.startsWith('http') &&
+    !isInAdSlot(video) &&
+    !isInAdBreak(video);
+  if (canDefer) {
+    const {load} = updateLoad(video, [video.currentSrc.split('#')[0]]);
+    load.deferredUrl = video.currentSrc;
+    runLater(inspectDeferredVideos, MAX_DEFERRAL_MS);
+  }
+}
+
+/**
+ * @param {HTMLVideoElement} video
+ * @returns {boolean}
+ */
+export function isInspectionDeferred(video) {
+  return (
+    isPageLoading() && loadByVideo.get(video)?.deferredUrl === video.currentSrc
+  );
+}
+
+/** @param {HTMLVideoElement} video Its inspection is deferred. */
+export function reportVideoEarly(video) {
+  const {id, urls} = loadByVideo.get(video);
+  queueReport(urls[0], {
+    url: urls[0],
+    source: 'element',
+    playerId: getPlayer(video).id,
+    groupId: id,
+    isDecorative: isDecorative(video),
+    ...getPlaybackState(video),
+  });
+}

@@ -1,0 +1,97 @@
+import {setUpDetectionBrowser} from './setUpDetectionBrowser.js';
+import {createHtml} from './testSites.js';
+
+const browser = setUpDetectionBrowser();
+
+const getUrl = pathname => browser.sites.site.getUrl(pathname);
+
+/** Opens a page whose load event never fires. */
+async function openLoadingPage(body) {
+  const {site} = browser.sites;
+  site.addRoute('/pending.jpg', () => {});
+  const tab = await browser.openPage('');
+  await tab.page.goto(
+    site.addPage('/loading', createHtml(`${body}<img src="/pending.jpg">`)),
+    {waitUntil: 'domcontentloaded'},
+  );
+  return tab;
+}
+
+/** Waits for longer than an inspection is deferred. */
+async function waitForInspection(tab) {
+  await tab.page.evaluate(
+    () => new Promise(resolve => setTimeout(resolve, 1100)),
+  );
+  await tab.waitUntilSettled();
+}
+
+describe('while the page loads', () => {
+  test('a video is listed before its details are read', async () => {
+    const tab = await openLoadingPage(
+      '<video src="/clip.mp4" poster="/poster.jpg"></video>',
+    );
+
+    await tab.waitForRow();
+
+    const [report] = tab.messages.flatMap(message => message.media ?? []);
+    expect(report.url).toBe(getUrl('/clip.mp4'));
+    expect(report).not.toHaveProperty('posterUrl');
+  });
+
+  test('the details follow without a load event', async () => {
+    const tab = await openLoadingPage(
+      '<video src="/clip.mp4" poster="/poster.jpg"></video>',
+    );
+
+    const row = await tab.waitForRow(({thumbnailUrl}) => thumbnailUrl);
+
+    expect(row.thumbnailUrl).toBe(getUrl('/poster.jpg'));
+  });
+
+  test('a source that fails and its fallback are one row', async () => {
+    const tab = await openLoadingPage(
+      '<video><source src="/missing.webm"><source src="/clip.mp4"></video>',
+    );
+
+    await tab.waitForRow(({durationSec}) => durationSec);
+
+    expect(tab.getMaxRowCount()).toBe(1);
+  });
+
+  test('an audio file in a video element is never listed', async () => {
+    const tab = await openLoadingPage('<video src="/track.mp3"></video>');
+
+    await waitForInspection(tab);
+
+    expect(tab.getMaxRowCount()).toBe(0);
+  });
+
+  test('a video that an ad break interrupts stays listed', async () => {
+    const tab = await openLoadingPage(`<div>
+      <video src="/clip.mp4#t=1" muted autoplay
+        onplaying="parentNode.className = 'ad-showing'"></video>
+    </div>`);
+
+    await tab.page.waitForSelector('.ad-showing');
+    await waitForInspection(tab);
+
+    expect(tab.getMediaUrls()).toEqual([getUrl('/clip.mp4')]);
+  });
+
+  test('a video that a new route hides is not listed', async () => {
+    const tab = await openLoadingPage(`<video src="/clip.mp4"
+      onloadstart="history.pushState(null, '', '/route-2'); hidden = true"></video>`);
+
+    await waitForInspection(tab);
+
+    expect(tab.getRows()).toEqual([]);
+  });
+
+  test('a player in a closed declarative shadow root is found', async () => {
+    const tab = await openLoadingPage(`<div>
+      <template shadowrootmode="closed"><video src="/clip.mp4"></video></template>
+    </div>`);
+
+    expect((await tab.waitForRow()).mediaUrl).toBe(getUrl('/clip.mp4'));
+  });
+});
