@@ -1,3 +1,4 @@
+import {isSuspectedAd} from './ads.js';
 import {setProbeResult} from './pageMedia.js';
 import {getSourceRank, hasStrongEvidence} from './protocol.js';
 
@@ -6,9 +7,14 @@ export const MAX_CONCURRENT_PROBES = 4;
 const LOCAL_HOST =
   /^(localhost|.+\.(localhost|local|lan)|(0|10|127)(\.\d+){3}|(169\.254|192\.168|172\.(1[6-9]|2\d|3[01]))(\.\d+){2}|\[(::|f[cde]).*\])\.?$/;
 
-function isProbeAllowed(tab, {parsedUrl}) {
+function isProbeAllowed(tab, candidate) {
+  const {parsedUrl, report} = candidate;
   // Before its first navigation event, the tab's cookie profile is unknown.
   if (!parsedUrl || !tab.url) {
+    return false;
+  }
+  // Only the probe of a playlist finds the duration that clears a suspected ad.
+  if (isSuspectedAd(candidate) && report.format !== 'hls') {
     return false;
   }
   // A public page must not make the phone send requests to the home network.

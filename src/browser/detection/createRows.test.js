@@ -210,6 +210,42 @@ describe('ads', () => {
     expect(tab.getRows()).toHaveLength(1);
   });
 
+  test('are not assumed from the name of a long video', () => {
+    tab.reportMedia(`${CDN_URL}/vast/ocean.mp4`, {durationSec: 600});
+
+    expect(tab.getRows()).toHaveLength(1);
+  });
+
+  test.each([
+    ['long', {durationSec: 600}, 1],
+    ['live', {isLive: true}, 1],
+    ['short', {durationSec: 30}, 0],
+  ])(
+    'are judged by the probe of a %s playlist named like one',
+    async (_, probe, rowCount) => {
+      const url = `${CDN_URL}/ads/master.m3u8`;
+      tab.reportMedia(url, {source: 'config'});
+
+      await tab.answerProbe(url, {format: 'hls', ...probe});
+
+      expect(tab.getRows()).toHaveLength(rowCount);
+    },
+  );
+
+  test('are not assumed from a name that the page shares', () => {
+    tab.navigateTo('https://market.example/ads/17');
+
+    tab.reportMedia(`${CDN_URL}/ads/17/tour.mp4`);
+
+    expect(tab.getRows()).toHaveLength(1);
+  });
+
+  test('that are files are not probed', () => {
+    tab.reportMedia(`${CDN_URL}/preroll_15.mp4`);
+
+    expect(tab.pendingProbes).toEqual([]);
+  });
+
   test('are not assumed from a hashed directory named "ad"', () => {
     tab.reportMedia(`${CDN_URL}/a/ad/Dunes.webm`);
 

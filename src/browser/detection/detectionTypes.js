@@ -57,6 +57,7 @@
  * @property {boolean} [isLive]
  * @property {boolean} [hasPlayed]
  * @property {boolean} [isDecorative] A muted loop without controls.
+ * @property {boolean} [isInMetadata] The page's metadata names it, whatever `source` is.
  * @property {string} [playerId] Identifies the video element.
  * @property {string} [groupId] Shared by alternative sources of one video.
  * @property {string[]} [childKeys] The URL keys of a master playlist's variants and renditions.

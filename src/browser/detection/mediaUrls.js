@@ -28,13 +28,6 @@ const BYTE_RANGE = /[?&/](range[=/]\d+-\d+|bytestart=\d)/i;
 const QUALITY_TOKEN =
   /(^|[-_./])(\d{3,4}x\d{3,4}|\d{3,4}p(\d\d)?|240|360|480|540|720|1080|1440|2160|4k|[hs]d|[hl]q|low|medium|high)(?=[-_./]|$)/gi;
 
-const AD_HOST = /^(ads?|adserver)\d*\..+\./;
-// Not `/ad/`: hashed storage paths contain it.
-const AD_PATH =
-  /\/(ads|adverts?|vast|vpaid)\/|[/_-](pre|mid|post)-?roll[\d/_.-]|\/(ad|advert)([-_]?\d+s?)?\.\w+$/i;
-// Players load one of these to unlock autoplay or to cancel a download.
-const PLACEHOLDER_PATH = /\/(blank|empty|silence)\.\w+$/i;
-
 // Signatures, expiry times and cache busters: they vary for one resource.
 const VOLATILE_PARAMETER =
   /^(_|_hls_\w+|cb|cmcd|rnd|rand|nocache|ts|timestamp|(fastly_|access_|auth_)?token|__token__|auth|auth_key|wmsauthsign|exp|expires?|valid(from|to)|sig|signature|hmac|hdnts|hdntl|hdnea|policy|key-pair-id|x-(amz|goog)-[\w-]+)=/i;
@@ -117,18 +110,6 @@ export function isSegmentUrl(url) {
  */
 export function isAudioUrl({pathname}) {
   return AUDIO_EXTENSION.test(pathname);
-}
-
-/**
- * @param {URL} url
- * @returns {boolean} Whether `url` is named like an ad clip or an empty clip.
- */
-export function isAdOrPlaceholderUrl({hostname, pathname}) {
-  return (
-    AD_HOST.test(hostname) ||
-    AD_PATH.test(pathname) ||
-    PLACEHOLDER_PATH.test(pathname)
-  );
 }
 
 /**

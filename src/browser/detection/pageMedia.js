@@ -1,11 +1,10 @@
 import {createId} from '../../utils/createId.js';
 import {parseHttpUrl} from '../../utils/urls.js';
-import {isBlockedUrl} from '../blocking/blocklist.js';
+import {hasSuspectName, isFromAdHost} from './ads.js';
 import {
   getFormatFromUrl,
   getRenditionStem,
   getUrlKey,
-  isAdOrPlaceholderUrl,
   isAudioUrl,
 } from './mediaUrls.js';
 import {getSourceRank, mergeReports, omitAbsentFields} from './protocol.js';
@@ -25,6 +24,7 @@ const REQUEST_FIELDS = ['url', 'frameUrl', 'source', 'format', 'userAgent'];
  * @property {string} renditionStem
  * @property {string | undefined} fileTitle
  * @property {URL | null} parsedUrl Null for a `blob:` URL.
+ * @property {boolean} isNameSuspect Its URL is named like an ad clip or an empty clip.
  * @property {FrameReport} report Every report of the URL, merged.
  * @property {Record<string, string>} headers
  * @property {Set<string>} groupIds
@@ -66,18 +66,6 @@ function createHeaders(parsedUrl, {source, format, frameUrl, userAgent}) {
   return headers;
 }
 
-function isAdOrPlaceholder(page, parsedUrl, {url, source, frameUrl}) {
-  // A user who opens an ad company's own site wants its videos.
-  if (source === 'document' || isBlockedUrl(page.url)) {
-    return false;
-  }
-  return (
-    (frameUrl !== undefined && isBlockedUrl(frameUrl)) ||
-    (parsedUrl !== null &&
-      (isAdOrPlaceholderUrl(parsedUrl) || isBlockedUrl(url)))
-  );
-}
-
 function isExcluded(page, key, {source}) {
   const exclusion = page.exclusions.get(key);
   return (
@@ -98,7 +86,7 @@ function evictCandidateFor(page, report) {
   return isReplaceable && page.candidates.delete(weakest.key);
 }
 
-function createCandidate(key, parsedUrl, firstReport) {
+function createCandidate(page, key, parsedUrl, firstReport) {
   const format = parsedUrl ? getFormatFromUrl(parsedUrl) : undefined;
   const report = {...omitAbsentFields({format}), ...firstReport};
   return {
@@ -106,6 +94,11 @@ function createCandidate(key, parsedUrl, firstReport) {
     renditionStem: getRenditionStem(key),
     fileTitle: parsedUrl ? getTitleFromUrl(parsedUrl) : undefined,
     parsedUrl,
+    // A URL that the user opened is never an ad.
+    isNameSuspect:
+      parsedUrl !== null &&
+      report.source !== 'document' &&
+      hasSuspectName(page, parsedUrl),
     report,
     headers: createHeaders(parsedUrl, report),
     groupIds: new Set(report.groupId ? [report.groupId] : []),
@@ -147,7 +140,7 @@ export function addReport(page, report) {
   const key = parsedUrl ? getUrlKey(parsedUrl) : report.url;
   if (
     isExcluded(page, key, report) ||
-    isAdOrPlaceholder(page, parsedUrl, report) ||
+    isFromAdHost(page, report) ||
     (parsedUrl && isAudioUrl(parsedUrl))
   ) {
     return;
@@ -159,7 +152,7 @@ export function addReport(page, report) {
     page.candidates.size < MAX_CANDIDATE_COUNT ||
     evictCandidateFor(page, report)
   ) {
-    page.candidates.set(key, createCandidate(key, parsedUrl, report));
+    page.candidates.set(key, createCandidate(page, key, parsedUrl, report));
   }
 }
 

@@ -103,6 +103,7 @@ function readMediaReport(report) {
     isLive: readBoolean(report.isLive),
     hasPlayed: readBoolean(report.hasPlayed),
     isDecorative: readBoolean(report.isDecorative),
+    isInMetadata: readBoolean(report.isInMetadata),
     playerId: readId(report.playerId),
     groupId: readId(report.groupId),
     childKeys: readList(report.childKeys, readUrlKey),

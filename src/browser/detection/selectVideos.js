@@ -1,3 +1,4 @@
+import {isSuspectedAd} from './ads.js';
 import {groupCandidates, isMasterPlaylist} from './groupCandidates.js';
 import {isManifestFormat} from './mediaUrls.js';
 import {getSourceRank, hasStrongEvidence} from './protocol.js';
@@ -164,7 +165,10 @@ function removeBackgroundLoops(videos) {
  * @returns {Video[]} One item for each video on the page, main first.
  */
 export function selectVideos(page) {
-  const videos = groupCandidates([...page.candidates.values()])
+  const candidates = [...page.candidates.values()].filter(
+    candidate => !isSuspectedAd(candidate),
+  );
+  const videos = groupCandidates(candidates)
     .map(createVideo)
     .filter(({best}) => best);
   return sortByScores(

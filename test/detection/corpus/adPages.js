@@ -1,5 +1,5 @@
 // Pages with an ad clip beside, or before, the video.
-import {createHtml, toComputedString} from '../testSites.js';
+import {createHtml, readFixture, toComputedString} from '../testSites.js';
 
 const createVast = clipUrl => `<?xml version="1.0"?>
   <VAST version="3.0"><Ad><InLine><Creatives><Creative><Linear><MediaFiles>
@@ -58,6 +58,26 @@ export const AD_PAGES = {
       body: `<div id="ad-slot-1"><iframe src="${frameUrl}"></iframe></div>
         <video src="/clip.mp4" controls></video>`,
       expectedUrls: [`${site.url}/clip.mp4`],
+    };
+  },
+  'long video named like an ad, after an ad': ({cdn}) => {
+    const [adUrl, contentUrl] = ['three-seconds.mp4', 'ten-minutes.mp4'].map(
+      name => cdn.addFile(`/vast/${name}`, readFixture(name)),
+    );
+    return {
+      body: `<video muted autoplay></video><script>
+        ${createPrerollScript(contentUrl)}
+        playAd(${toComputedString(adUrl)});
+      </script>`,
+      expectedUrls: [contentUrl],
+    };
+  },
+  'short video named like an ad, and declared in metadata': ({cdn}) => {
+    const url = cdn.addFile('/ads/spring.mp4', readFixture('clip.mp4'));
+    return {
+      head: `<meta property="og:video" content="${url}">`,
+      body: `<video src="${url}" controls></video>`,
+      expectedUrls: [url],
     };
   },
   'ad in the player configuration': ({embed, cdn}) => ({

@@ -19,7 +19,7 @@ const MAX_RESULT_COUNT = 150;
 // In Base64, 'aHR0c' starts a URL and 'eyJ' a JSON object. The latter counts
 // only as an attribute's value, since API responses are full of such tokens.
 const MEDIA_HINT =
-  /m3u8|mp4|webm|mpegurl|\.(mpd|m4v|mov|mkv|ogv)\b|\bhls|dash\+xml|VideoObject|aHR0c|(^|,)eyJ/i;
+  /m3u8|mp4|webm|mpegurl|\.(mpd|m4v|mov|mkv|ogv)\b|\bhls|dash\+xml|VideoObject|aHR0c|^eyJ/i;
 const BASE64_TEXT = /^(aHR0c|eyJ)[\w+/]+=*$/;
 const URL_TEMPLATE = /[{}<>"\\*|]|\$\w+(%\w+)?\$|%[sd]\b/;
 const FILE_NAME_KEY = /name|title|label|text|alt|accept|ext|^download$|^id$/i;
@@ -130,6 +130,7 @@ export function findMediaInText(text, depth = 0) {
         ...describeLiteral(literal, subtitleLiterals),
         ...media,
         source: isJsonLd ? 'metadata' : 'config',
+        isInMetadata: isJsonLd || undefined,
       });
     } else {
       reports.push(...found);

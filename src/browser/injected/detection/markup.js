@@ -60,7 +60,7 @@ function scanMeta(meta) {
   );
   const media = parseMediaUrl(meta.content, getFormatFromType(type));
   if (media) {
-    reportMedia({...media, source: 'metadata'});
+    reportMedia({...media, source: 'metadata', isInMetadata: true});
   }
 }
 
@@ -97,11 +97,20 @@ const getSignature = element =>
     .map(name => element.getAttribute(name))
     .join();
 
+// Runs for every element, so it skips the most common attribute.
+function hasMediaAttribute(element) {
+  for (const name of element.getAttributeNames()) {
+    if (name !== 'class' && hasMediaHint(element.getAttribute(name))) {
+      return true;
+    }
+  }
+  return false;
+}
+
 function scanAttributes(element) {
-  const signature = getSignature(element);
   if (
-    !hasMediaHint(signature) ||
-    !hasChanged(element, signature) ||
+    !hasMediaAttribute(element) ||
+    !hasChanged(element, getSignature(element)) ||
     isInAdSlot(element)
   ) {
     return;
