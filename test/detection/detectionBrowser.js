@@ -85,6 +85,7 @@ async function openTab(pagePool, url, options) {
     page,
     resetTab: () => detection.resetTab(TAB_ID),
     messages,
+    listReports: () => messages.flatMap(message => message.media ?? []),
     pageErrors,
     getRows,
     getMediaUrls,

@@ -11,7 +11,6 @@ const VIDEO = '<video src="/clip.mp4" muted autoplay></video>';
 
 const browser = setUpDetectionBrowser();
 
-const listReports = tab => tab.messages.flatMap(message => message.media ?? []);
 const getPlaylistUrl = () => browser.sites.cdn.getUrl('/hls-fmp4/index.m3u8');
 
 describe('the detection script', () => {
@@ -46,7 +45,7 @@ describe('the detection script', () => {
 
     await tab.waitForRow(({durationSec}) => durationSec);
 
-    expect(new Set(listReports(tab).map(({playerId}) => playerId)).size).toBe(
+    expect(new Set(tab.listReports().map(({playerId}) => playerId)).size).toBe(
       1,
     );
   });
@@ -100,7 +99,7 @@ describe('the detection script', () => {
 
     await tab.waitForRow(({positionSec}) => positionSec > 0);
 
-    expect(new Set(listReports(tab).map(({url}) => url))).toEqual(
+    expect(new Set(tab.listReports().map(({url}) => url))).toEqual(
       new Set([masterUrl]),
     );
   });

@@ -1,3 +1,4 @@
+import {waitUntil} from '../support/waitUntil.js';
 import {setUpDetectionBrowser} from './setUpDetectionBrowser.js';
 import {createHtml} from './testSites.js';
 
@@ -33,7 +34,7 @@ describe('while the page loads', () => {
 
     await tab.waitForRow();
 
-    const [report] = tab.messages.flatMap(message => message.media ?? []);
+    const [report] = tab.listReports();
     expect(report.url).toBe(getUrl('/clip.mp4'));
     expect(report).not.toHaveProperty('posterUrl');
   });
@@ -56,6 +57,17 @@ describe('while the page loads', () => {
     await tab.waitForRow(({durationSec}) => durationSec);
 
     expect(tab.getMaxRowCount()).toBe(1);
+  });
+
+  test('a video that the browser cannot decode is reported as failed', async () => {
+    const url = browser.sites.site.addFile('/corrupt.mp4', 'x'.repeat(2000));
+    const tab = await openLoadingPage(`<video src="${url}"></video>`);
+
+    const report = await waitUntil(() =>
+      tab.listReports().find(({hasFailed}) => hasFailed),
+    );
+
+    expect(report.url).toBe(url);
   });
 
   test('an audio file in a video element is never listed', async () => {

@@ -1,6 +1,6 @@
 // Scans the document and its shadow trees when they change. Players announce
-// themselves through events, so this only looks for media that is not loading,
-// and can afford to wait.
+// themselves through events, so this only looks for details and for media that
+// is not loading, and can afford to wait.
 import {clamp} from '../../../utils/clamp.js';
 import {scanGlobalVariables} from './globalConfig.js';
 import {isolateErrors, runLater} from './hooks.js';

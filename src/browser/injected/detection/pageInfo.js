@@ -32,23 +32,26 @@ function postDocumentTitle() {
   }
 }
 
+function postPageMessage(message) {
+  const json = JSON.stringify(message);
+  if (json !== postedJson) {
+    postedJson = json;
+    postToApp(message);
+  }
+}
+
 /** Posts the page's identity, metadata and title, if they have changed. */
 export function postPageInfo() {
   if (!page) {
     return;
   }
   metadata = readMetadata();
-  const message = {
+  postPageMessage({
     ...page,
     title: getFreshValue('title'),
     imageUrl: getFreshValue('imageUrl'),
     siteName: toTitle(getMetaContent('og:site_name')),
-  };
-  const json = JSON.stringify(message);
-  if (json !== postedJson) {
-    postedJson = json;
-    postToApp(message);
-  }
+  });
   postDocumentTitle();
 }
 
@@ -60,5 +63,5 @@ export function postPageInfo() {
 export function announcePage({isNewRoute}) {
   page = {type: 'page', pageId: createId(), pageUrl: location.href};
   staleMetadata = isNewRoute ? metadata : staleMetadata;
-  postToApp(page);
+  postPageMessage(page);
 }

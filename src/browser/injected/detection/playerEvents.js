@@ -23,6 +23,8 @@ const MEDIA_EVENTS = [
   'error',
   ...DRM_EVENTS,
 ];
+// These decide whether a video is listed.
+const EARLY_REPORT_EVENTS = ['loadstart', 'loadedmetadata', 'error'];
 
 const handleMediaEvent = isolateErrors(({type, target}) => {
   const video = target.localName === 'source' ? target.parentNode : target;
@@ -34,9 +36,9 @@ const handleMediaEvent = isolateErrors(({type, target}) => {
   }
   if (DRM_EVENTS.includes(type)) {
     markProtected(video);
-  } else if (type === 'error' || !isInspectionDeferred(video)) {
+  } else if (!isInspectionDeferred(video)) {
     inspectVideo(video);
-  } else if (type === 'loadstart' || type === 'loadedmetadata') {
+  } else if (EARLY_REPORT_EVENTS.includes(type)) {
     reportVideoEarly(video);
   }
   if (type === 'loadstart') {
