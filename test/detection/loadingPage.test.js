@@ -1,3 +1,4 @@
+import {RATE_LIMIT} from '../../src/browser/detection/createDetection.js';
 import {waitUntil} from '../support/waitUntil.js';
 import {setUpDetectionBrowser} from './setUpDetectionBrowser.js';
 import {createHtml} from './testSites.js';
@@ -7,12 +8,15 @@ const browser = setUpDetectionBrowser();
 const getUrl = pathname => browser.sites.site.getUrl(pathname);
 
 /** Opens a page whose load event never fires. */
-async function openLoadingPage(body) {
+async function openLoadingPage(body, head) {
   const {site} = browser.sites;
   site.addRoute('/pending.jpg', () => {});
   const tab = await browser.openPage('');
   await tab.page.goto(
-    site.addPage('/loading', createHtml(`${body}<img src="/pending.jpg">`)),
+    site.addPage(
+      '/loading',
+      createHtml(`${body}<img src="/pending.jpg">`, head),
+    ),
     {waitUntil: 'domcontentloaded'},
   );
   return tab;
@@ -97,6 +101,30 @@ describe('while the page loads', () => {
     await waitForInspection(tab);
 
     expect(tab.getRows()).toEqual([]);
+  });
+
+  test("a new route does not reuse the first route's og:title", async () => {
+    const tab = await openLoadingPage(
+      `<video src="/clip.mp4"></video><script>history.pushState(null, '', '/route-2');</script>`,
+      '<meta property="og:title" content="First route">',
+    );
+
+    await waitForInspection(tab);
+
+    expect((await tab.waitForRow()).title).not.toBe('First route');
+  });
+
+  test('hundreds of videos do not exhaust the rate limit', async () => {
+    const videos = Array.from(
+      {length: 2 * RATE_LIMIT.burstCount},
+      (_, index) =>
+        `<video src="/clip.mp4?id=${index}" preload="none"></video>`,
+    );
+    const tab = await openLoadingPage(videos.join(''));
+
+    await waitForInspection(tab);
+
+    expect(tab.messages.length).toBeLessThan(RATE_LIMIT.burstCount);
   });
 
   test('a player in a closed declarative shadow root is found', async () => {

@@ -179,6 +179,12 @@ describe("Android's request reports", () => {
   });
 });
 
+test('a playlist named like an audio file is listed', () => {
+  tab.reportMedia(`${CDN_URL}/show.mp3`, {source: 'network', format: 'hls'});
+
+  expect(tab.getRows()).toHaveLength(1);
+});
+
 describe('ads', () => {
   test.each([
     ['from an ad host', `${AD_ORIGIN}/spot.mp4`, {}],

@@ -6,6 +6,7 @@ import {
   getRenditionStem,
   getUrlKey,
   isAudioUrl,
+  isManifestFormat,
 } from './mediaUrls.js';
 import {getSourceRank, mergeReports, omitAbsentFields} from './protocol.js';
 import {getTitleFromUrl} from './videoTitles.js';
@@ -141,7 +142,7 @@ export function addReport(page, report) {
   if (
     isExcluded(page, key, report) ||
     isFromAdHost(page, report) ||
-    (parsedUrl && isAudioUrl(parsedUrl))
+    (parsedUrl && isAudioUrl(parsedUrl) && !isManifestFormat(report.format))
   ) {
     return;
   }

@@ -10,9 +10,13 @@ import {inspectVideo} from './players.js';
 
 const MAX_DEFERRAL_MS = 1000;
 
+let deferralTimer = 0;
+
 const isPageLoading = () => document.readyState !== 'complete';
 
 export function inspectDeferredVideos() {
+  clearTimeout(deferralTimer);
+  deferralTimer = 0;
   [...loadByVideo.keys()]
     .filter(video => loadByVideo.get(video).deferredUrl)
     .forEach(video => inspectVideo(video));
@@ -36,7 +40,7 @@ export function deferInspectionIfPossible(video) {
   if (canDefer) {
     const {load} = updateLoad(video, [video.currentSrc.split('#')[0]]);
     load.deferredUrl = video.currentSrc;
-    runLater(inspectDeferredVideos, MAX_DEFERRAL_MS);
+    deferralTimer ||= runLater(inspectDeferredVideos, MAX_DEFERRAL_MS);
   }
 }
 

@@ -1,4 +1,4 @@
-// Posts media messages in batches that the app's size limits accept.
+// Posts media messages in batches that the app's size and rate limits accept.
 import {
   MAX_LIST_LENGTH,
   MAX_MESSAGE_LENGTH,
@@ -6,17 +6,19 @@ import {
 } from '../../detection/protocol.js';
 import {postToApp} from '../bridge.js';
 import {getFrameUrl} from './frame.js';
-import {isolateErrors} from './hooks.js';
+import {isolateErrors, runLater} from './hooks.js';
 
 /** @typedef {import('../../detection/detectionTypes.js').MediaReport} MediaReport */
 
 const MAX_BATCH_LENGTH = MAX_MESSAGE_LENGTH - 2 * MAX_URL_LENGTH;
 // Leaves room for a report's two lists and two URLs.
 const MAX_FIELD_LENGTH = MAX_BATCH_LENGTH / 4;
+const MIN_FLUSH_INTERVAL_MS = 50;
 
 /** @type {Map<string, MediaReport>} By URL key. */
 const queuedReports = new Map();
 let isHeld = false;
+let nextFlushAtMs = 0;
 
 /** Splits `items` by count and by the length of their JSON. */
 function splitIntoBatches(items, maxLength) {
@@ -41,9 +43,10 @@ const truncateList = items =>
   items && splitIntoBatches(items, MAX_FIELD_LENGTH)[0];
 
 const flushReports = isolateErrors(() => {
-  if (isHeld) {
+  if (isHeld || queuedReports.size === 0) {
     return;
   }
+  nextFlushAtMs = performance.now() + MIN_FLUSH_INTERVAL_MS;
   const reports = [...queuedReports.values()].map(report => ({
     ...report,
     childKeys: truncateList(report.childKeys),
@@ -60,15 +63,25 @@ const flushReports = isolateErrors(() => {
   );
 });
 
+function scheduleFlush() {
+  const delayMs = nextFlushAtMs - performance.now();
+  if (delayMs > 0) {
+    runLater(flushReports, delayMs);
+  } else {
+    Promise.resolve().then(flushReports);
+  }
+}
+
 /**
- * Posts `report` when the running script ends, with any others queued by then.
+ * Posts `report` when the running script ends, with any others queued by then,
+ * but no sooner than MIN_FLUSH_INTERVAL_MS after the previous reports.
  *
  * @param {string} key
  * @param {MediaReport} report
  */
 export function queueReport(key, report) {
   if (queuedReports.size === 0) {
-    Promise.resolve().then(flushReports);
+    scheduleFlush();
   }
   queuedReports.set(key, report);
 }

@@ -7,7 +7,7 @@ import {getMetaContent} from './markup.js';
 let page = null;
 let postedJson = '';
 let postedTitle;
-let metadata = {};
+let metadata = null;
 // Single-page apps often leave the first route's metadata in place.
 let staleMetadata = {};
 
@@ -62,6 +62,9 @@ export function postPageInfo() {
  */
 export function announcePage({isNewRoute}) {
   page = {type: 'page', pageId: createId(), pageUrl: location.href};
-  staleMetadata = isNewRoute ? metadata : staleMetadata;
+  if (isNewRoute) {
+    // The route may change before the first scan has read the metadata.
+    staleMetadata = metadata ?? readMetadata();
+  }
   postPageMessage(page);
 }
