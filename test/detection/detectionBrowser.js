@@ -94,8 +94,12 @@ async function openTab(pagePool, url, options) {
     /** Resolves with the first row that `isMatch` accepts. */
     waitForRow: (isMatch = () => true) =>
       waitUntil(() => getRows().find(isMatch)),
-    /** Resolves when the page is idle, no probe runs and the list has stopped changing. */
-    async waitUntilSettled() {
+    /** Resolves when the page is idle, no probe runs and the list has stopped changing. `delayMs` first elapses in the page. */
+    async waitUntilSettled({delayMs = 0} = {}) {
+      await page.evaluate(
+        ms => new Promise(resolve => setTimeout(resolve, ms)),
+        delayMs,
+      );
       await page.evaluate(
         () => new Promise(resolve => requestIdleCallback(resolve)),
       );

@@ -23,12 +23,7 @@ async function openLoadingPage(body, head) {
 }
 
 /** Waits for longer than an inspection is deferred. */
-async function waitForInspection(tab) {
-  await tab.page.evaluate(
-    () => new Promise(resolve => setTimeout(resolve, 1100)),
-  );
-  await tab.waitUntilSettled();
-}
+const waitForInspection = tab => tab.waitUntilSettled({delayMs: 1100});
 
 describe('while the page loads', () => {
   test('a video is listed before its details are read', async () => {

@@ -16,12 +16,7 @@ async function openPageWithRow(body = VIDEO, options = {}) {
 }
 
 /** Waits for longer than the script gives a route to render. */
-async function waitForRoute(tab) {
-  await tab.page.evaluate(
-    () => new Promise(resolve => setTimeout(resolve, 450)),
-  );
-  await tab.waitUntilSettled();
-}
+const waitForRoute = tab => tab.waitUntilSettled({delayMs: 450});
 
 test("another page's videos replace the list", async () => {
   const tab = await openPageWithRow();

@@ -22,7 +22,7 @@ const hasAdName = url =>
  * @returns {boolean} Whether the media or its frame comes from a blocklisted host.
  */
 export function isFromAdHost(page, {url, source, frameUrl}) {
-  // A user who opens an ad company's own site wants its videos.
+  // A user who opens an ad company's own site expects its videos.
   if (source === 'document' || isBlockedUrl(page.url)) {
     return false;
   }

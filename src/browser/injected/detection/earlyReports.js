@@ -4,9 +4,9 @@ import {isInAdBreak, isInAdSlot} from './elementContext.js';
 import {isMainFrame} from './frame.js';
 import {runLater} from './hooks.js';
 import {queueReport} from './outbox.js';
-import {getPlaybackState, isDecorative} from './playerDetails.js';
-import {getPlayer, loadByVideo, updateLoad} from './playerLoads.js';
-import {inspectVideo} from './players.js';
+import {getPlaybackState} from './playerDetails.js';
+import {listVideos, loadByVideo, updateLoad} from './playerLoads.js';
+import {identifyPlayer, inspectVideo} from './players.js';
 
 const MAX_DEFERRAL_MS = 1000;
 
@@ -17,7 +17,7 @@ const isPageLoading = () => document.readyState !== 'complete';
 export function inspectDeferredVideos() {
   clearTimeout(deferralTimer);
   deferralTimer = 0;
-  [...loadByVideo.keys()]
+  listVideos()
     .filter(video => loadByVideo.get(video).deferredUrl)
     .forEach(video => inspectVideo(video));
 }
@@ -56,13 +56,11 @@ export function isInspectionDeferred(video) {
 
 /** @param {HTMLVideoElement} video Its inspection is deferred. */
 export function reportVideoEarly(video) {
-  const {id, urls} = loadByVideo.get(video);
-  queueReport(urls[0], {
-    url: urls[0],
-    source: 'element',
-    playerId: getPlayer(video).id,
-    groupId: id,
-    isDecorative: isDecorative(video),
+  const load = loadByVideo.get(video);
+  const [url] = load.urls;
+  queueReport(url, {
+    url,
+    ...identifyPlayer(video, load),
     ...getPlaybackState(video),
   });
 }

@@ -15,7 +15,7 @@ const MAX_BATCH_LENGTH = MAX_MESSAGE_LENGTH - 2 * MAX_URL_LENGTH;
 const MAX_FIELD_LENGTH = MAX_BATCH_LENGTH / 4;
 const MIN_FLUSH_INTERVAL_MS = 50;
 
-/** @type {Map<string, MediaReport>} By URL key. */
+/** @type {Map<string, MediaReport>} By URL key, or by URL for an early report. */
 const queuedReports = new Map();
 let isHeld = false;
 let nextFlushAtMs = 0;

@@ -6,7 +6,7 @@ import {
   reportVideoEarly,
 } from './earlyReports.js';
 import {isolateErrors, observeMethod, observeSetter} from './hooks.js';
-import {loadByVideo} from './playerLoads.js';
+import {listVideos} from './playerLoads.js';
 import {inspectVideo, markProtected} from './players.js';
 import {refreshEarlierFindings} from './reporter.js';
 import {noteMediaSource} from './streams.js';
@@ -79,7 +79,7 @@ export function watchPlayers() {
   }
   // Many players ask which key systems exist; only a licence request is use.
   observeMethod(window.MediaKeySession?.prototype, 'generateRequest', () =>
-    [...loadByVideo.keys()]
+    listVideos()
       .filter(video => video.mediaKeys)
       .forEach(markProtected),
   );

@@ -17,6 +17,9 @@ import {findPossibleStreams, isCurrentStream} from './streams.js';
 export const loadByVideo = new Map();
 const playerByVideo = new WeakMap();
 
+/** @returns {HTMLVideoElement[]} The elements that have a load. */
+export const listVideos = () => [...loadByVideo.keys()];
+
 /**
  * @param {HTMLVideoElement} video
  * @returns {{id: string, displayArea?: number}} The state that outlasts its loads.

@@ -21,6 +21,7 @@ import {
   assignStream,
   getPlayer,
   isBlobUrl,
+  listVideos,
   loadByVideo,
   updateLoad,
 } from './playerLoads.js';
@@ -31,8 +32,6 @@ const BLOB_GRACE_MS = 1000;
 
 const fetchedSubtitleTracks = [];
 let sizeObserver = null;
-
-const listVideos = () => [...loadByVideo.keys()];
 
 function handleSizes(entries) {
   for (const {target, boundingClientRect} of entries) {
@@ -54,21 +53,31 @@ function requestSize(video) {
   sizeObserver.observe(video);
 }
 
+/**
+ * @param {HTMLVideoElement} video
+ * @param {import('./playerLoads.js').Load} load
+ * @returns {Partial<import('../../detection/detectionTypes.js').MediaReport>} The fields of every report of this load.
+ */
+export function identifyPlayer(video, load) {
+  return {
+    source: 'element',
+    playerId: getPlayer(video).id,
+    groupId: load.id,
+    isDecorative: isDecorative(video),
+  };
+}
+
 function describePlayer(video, load) {
   requestSize(video);
-  const {id, displayArea} = getPlayer(video);
   const ownTracks = listSubtitleTracks(video);
   const usesFetchedTracks = ownTracks.length === 0 && loadByVideo.size === 1;
   const tracks = usesFetchedTracks ? [...fetchedSubtitleTracks] : ownTracks;
   return {
-    source: 'element',
-    playerId: id,
-    groupId: load.id,
+    ...identifyPlayer(video, load),
     title: getOwnTitle(video),
     nearbyTitle: getNearbyTitle(video),
     posterUrl: getPosterUrl(video),
-    displayArea,
-    isDecorative: isDecorative(video),
+    displayArea: getPlayer(video).displayArea,
     isProtected: load.isProtected || undefined,
     subtitleTracks: tracks.length > 0 ? tracks : undefined,
   };
